@@ -1,0 +1,14 @@
+/** A set of listeners. `subscribe` returns the function that unsubscribes. */
+export function createListeners() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    notify: (...values) => [...listeners].forEach((listener) => listener(...values)),
+    getCount: () => listeners.size,
+  };
+}
