@@ -1285,6 +1285,7 @@ components:
           description: The input of the pairing function. Also true on a locked day, where no setting changes a total.
         distanceM: { type: number, format: double }
         accuracyM: { type: number, format: double }
+        mocked: { type: boolean, description: Present when the phone reported a simulated location. }
         receivedAt: { $ref: '#/components/schemas/Timestamp' }
         reviewedAt: { $ref: '#/components/schemas/Timestamp' }
         reviewedBy: { type: string, description: The administrator's name. }
@@ -1313,6 +1314,7 @@ components:
       type: object
       required: [decision]
       properties:
+        isOverruling: { type: boolean, description: Needed to accept a record that an administrator has rejected. }
         decision: { $ref: '#/components/schemas/Decision' }
         note: { $ref: '#/components/schemas/Note' }
 

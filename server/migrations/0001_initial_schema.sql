@@ -157,6 +157,8 @@ CREATE TABLE records (
     lat                 double precision,
     lng                 double precision,
     accuracy_m          double precision,
+    is_mocked           boolean NOT NULL DEFAULT false,
+    is_clock_rollback   boolean NOT NULL DEFAULT false,
     signature           bytea,
 
     -- The verdict, and what administrators decided since.
