@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@noble',
+  '@scure',
 ];
 
 /** Returns one Jest project per platform preset, each extended by `overrides`. */

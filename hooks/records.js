@@ -1,0 +1,91 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { selectLocalRecords } from '../stores/queue';
+import { isDateInRange } from '../utils/period';
+import { buildRecordDays, findOpenShift, getWorkDate, mergeRecords } from '../utils/recordDays';
+import { getScanTime, PAIRING_WINDOW_MS } from '../utils/timesheet';
+import { useClockValue, useRuntime, useSession } from './runtime';
+
+function useCachedRecords() {
+  const { stores } = useRuntime();
+  const serverRecords = useStore(stores.history, (state) => state.records);
+  const entries = useStore(stores.queue, (state) => state.entries);
+  const sendingId = useStore(stores.queue, (state) => state.sendingId);
+  const localRecords = useMemo(
+    () => selectLocalRecords({ entries, sendingId }),
+    [entries, sendingId],
+  );
+  return { serverRecords, localRecords };
+}
+
+/** Returns the user's days from shortly before the date `from`, from the cache and the queue alone. */
+export function useCachedDays(from) {
+  const { serverRecords, localRecords } = useCachedRecords();
+  const maxShiftHours = useSession((state) => state.me?.settings.maxShiftHours);
+
+  // Time matters only to the last entry, which is open until its pairing window ends. Building both
+  // outcomes once spares the screens a render for every minute in between.
+  const { daysInWindow, daysAfterWindow, windowEndMs } = useMemo(() => {
+    const records = mergeRecords({ serverRecords, localRecords, from });
+    const days = buildRecordDays(records, { now: 0, maxShiftHours });
+    const openShift = findOpenShift(days);
+    return {
+      daysInWindow: days,
+      daysAfterWindow: openShift
+        ? buildRecordDays(records, { now: Infinity, maxShiftHours })
+        : days,
+      windowEndMs: openShift ? getScanTime(openShift.entry) + PAIRING_WINDOW_MS : Infinity,
+    };
+  }, [serverRecords, localRecords, from, maxShiftHours]);
+
+  const hasWindowEnded = useClockValue(useCallback((now) => now > windowEndMs, [windowEndMs]));
+  return hasWindowEnded ? daysAfterWindow : daysInWindow;
+}
+
+/** The user's days in a range of work dates: cached at once, then refreshed from the server. */
+export function useRecords({ from, to }) {
+  const { history, queue, stores } = useRuntime();
+  const isActive = useSession((state) => state.phase === 'active');
+  const isComplete = useStore(stores.history, (state) => state.loadedDates.includes(from));
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { error, refetch } = useQuery({
+    queryKey: ['records', 'own', from, to],
+    // The records go to the history cache; the query holds only the state of the request.
+    queryFn: ({ signal }) => history.fetchRange({ from, to }, signal).then(() => null),
+    enabled: isActive,
+  });
+
+  const cachedDays = useCachedDays(from);
+  const days = useMemo(
+    () => cachedDays.filter((day) => isDateInRange(day.date, { from, to })),
+    [cachedDays, from, to],
+  );
+
+  const refresh = useCallback(async () => {
+    setIsRefreshing(true);
+    await Promise.all([queue.flush(), refetch()]);
+    setIsRefreshing(false);
+  }, [queue, refetch]);
+
+  return {
+    days,
+    workedMinutes: days.reduce((sum, day) => sum + day.workedMinutes, 0),
+    pendingMinutes: days.reduce((sum, day) => sum + day.pendingMinutes, 0),
+    isComplete,
+    isLoading: !isComplete && !error,
+    isRefreshing,
+    error,
+    refresh,
+  };
+}
+
+/** Returns the record with `id` from the history cache or the queue, or undefined. */
+export function useLocalRecord(id) {
+  const { serverRecords, localRecords } = useCachedRecords();
+  return useMemo(() => {
+    const record = [...serverRecords, ...localRecords].find((candidate) => candidate.id === id);
+    return record && { ...record, workDate: getWorkDate(record) };
+  }, [serverRecords, localRecords, id]);
+}

@@ -1,0 +1,73 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { createKeyPair, KEY_SEED_BYTE_COUNT, signMessage } from '../utils/signature.js';
+import { requireStorage } from './apiError.js';
+import { createStoredValue } from './storedValue.js';
+
+const isText = (data) => typeof data === 'string';
+
+// Secure storage allows only letters, digits, '.', '-' and '_' in a key.
+const hashText = (text) => bytesToHex(sha256(utf8ToBytes(text)));
+
+/**
+ * This phone's identity and signing keys. A secret key is stored under the hash of its public key,
+ * so each account that uses the phone finds its own from what `/me` returns.
+ */
+export function createDeviceKeys({ secureStorage, random, config }) {
+  const createSecret = (key) => createStoredValue(secureStorage, key, { isValid: isText });
+  const storedInstallationId = createSecret('installationId');
+  const getStoredSecretKey = (publicKey) => createSecret(`deviceKey.${hashText(publicKey)}`);
+  const readSecretKey = (publicKey) => getStoredSecretKey(publicKey).readOrThrow();
+  let isWarm = false;
+
+  async function getInstallationId() {
+    const existingId = await storedInstallationId.readOrThrow();
+    if (existingId) return existingId;
+    const installationId = random.createUuid();
+    await storedInstallationId.write(installationId);
+    return installationId;
+  }
+
+  async function prepareDevice(storedPublicKey) {
+    let publicKey = await storedPublicKey.read();
+    if (!publicKey || !(await readSecretKey(publicKey))) {
+      const keyPair = createKeyPair(random.getBytes(KEY_SEED_BYTE_COUNT));
+      publicKey = keyPair.publicKey;
+      await getStoredSecretKey(publicKey).write(keyPair.secretKey);
+      await storedPublicKey.write(publicKey);
+    }
+    return { publicKey, installationId: await getInstallationId(), platform: config.platform };
+  }
+
+  return {
+    getInstallationId: () => requireStorage(getInstallationId()),
+
+    /**
+     * Calls `sendRequest(device)` with a new key that is already in secure storage. Until a request
+     * succeeds, each try for `email` gets the same key: the server may have stored it and lost only
+     * the response.
+     */
+    async registerKey(email, sendRequest) {
+      const storedPublicKey = createSecret(`pendingKey.${hashText(email.trim().toLowerCase())}`);
+      const response = await sendRequest(await requireStorage(prepareDevice(storedPublicKey)));
+      await storedPublicKey.tryRemove();
+      return response;
+    },
+
+    hasKey: async (publicKey) => Boolean(publicKey && (await getStoredSecretKey(publicKey).read())),
+
+    /** Resolves to the signature, or to null when this phone does not have the key. */
+    async sign(message, publicKey) {
+      const secretKey = await readSecretKey(publicKey);
+      return secretKey && signMessage(message, secretKey);
+    },
+
+    /** The first use of the curve builds its tables, which on Hermes takes most of a second. */
+    warmUp() {
+      if (isWarm) return;
+      isWarm = true;
+      signMessage('', createKeyPair(random.getBytes(KEY_SEED_BYTE_COUNT)).secretKey);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+/** Rounds to the nearest minute, halves up. */
+export function roundToMinutes(durationMs) {
+  return Math.round(durationMs / MINUTE_MS);
+}
