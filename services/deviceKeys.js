@@ -10,15 +10,24 @@ const isText = (data) => typeof data === 'string';
 // Secure storage allows only letters, digits, '.', '-' and '_' in a key.
 const hashText = (text) => bytesToHex(sha256(utf8ToBytes(text)));
 
+const createSecret = (secureStorage, key) =>
+  createStoredValue(secureStorage, key, { isValid: isText });
+
+export function getStoredInstallationId(secureStorage) {
+  return createSecret(secureStorage, 'installationId');
+}
+
+export function getStoredSecretKey(secureStorage, publicKey) {
+  return createSecret(secureStorage, `deviceKey.${hashText(publicKey)}`);
+}
+
 /**
  * This phone's identity and signing keys. A secret key is stored under the hash of its public key,
  * so each account that uses the phone finds its own from what `/me` returns.
  */
 export function createDeviceKeys({ secureStorage, random, config }) {
-  const createSecret = (key) => createStoredValue(secureStorage, key, { isValid: isText });
-  const storedInstallationId = createSecret('installationId');
-  const getStoredSecretKey = (publicKey) => createSecret(`deviceKey.${hashText(publicKey)}`);
-  const readSecretKey = (publicKey) => getStoredSecretKey(publicKey).readOrThrow();
+  const storedInstallationId = getStoredInstallationId(secureStorage);
+  const readSecretKey = (publicKey) => getStoredSecretKey(secureStorage, publicKey).readOrThrow();
   let isWarm = false;
 
   async function getInstallationId() {
@@ -34,7 +43,7 @@ export function createDeviceKeys({ secureStorage, random, config }) {
     if (!publicKey || !(await readSecretKey(publicKey))) {
       const keyPair = createKeyPair(random.getBytes(KEY_SEED_BYTE_COUNT));
       publicKey = keyPair.publicKey;
-      await getStoredSecretKey(publicKey).write(keyPair.secretKey);
+      await getStoredSecretKey(secureStorage, publicKey).write(keyPair.secretKey);
       await storedPublicKey.write(publicKey);
     }
     return { publicKey, installationId: await getInstallationId(), platform: config.platform };
@@ -49,13 +58,15 @@ export function createDeviceKeys({ secureStorage, random, config }) {
      * the response.
      */
     async registerKey(email, sendRequest) {
-      const storedPublicKey = createSecret(`pendingKey.${hashText(email.trim().toLowerCase())}`);
+      const emailHash = hashText(email.trim().toLowerCase());
+      const storedPublicKey = createSecret(secureStorage, `pendingKey.${emailHash}`);
       const response = await sendRequest(await requireStorage(prepareDevice(storedPublicKey)));
       await storedPublicKey.tryRemove();
       return response;
     },
 
-    hasKey: async (publicKey) => Boolean(publicKey && (await getStoredSecretKey(publicKey).read())),
+    hasKey: async (publicKey) =>
+      Boolean(publicKey && (await getStoredSecretKey(secureStorage, publicKey).read())),
 
     /** Resolves to the signature, or to null when this phone does not have the key. */
     async sign(message, publicKey) {
