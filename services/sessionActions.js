@@ -61,6 +61,13 @@ export function createSessionActions({ api, sessionState, deviceKeys, queue, dis
       await setUser(await bindFirstDevice(me, token), { token });
     },
 
+    /** Brings back the password dialog of an expired session after the user has dismissed it. */
+    requestReauthentication() {
+      store.setState((state) => ({
+        reauthenticationRequestCount: state.reauthenticationRequestCount + 1,
+      }));
+    },
+
     /** Starts a new session for the same user. On a replaced phone, that leads to Transfer device. */
     async reauthenticate({ password }) {
       const { token, me } = await requestSession({ email: store.getState().me.email, password });

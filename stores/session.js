@@ -8,6 +8,7 @@ export const SIGNED_OUT_STATE = {
   canScan: false,
   isAdmin: false,
   isExpired: false,
+  reauthenticationRequestCount: 0,
   isAdministratorOnly: false,
   display: null,
 };
