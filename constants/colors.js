@@ -1,0 +1,48 @@
+/** Every `*Text` colour has a contrast of at least 4.5:1 on its `*Soft` colour and on the surfaces. */
+export const COLORS = {
+  light: {
+    screen: '#F5F6F8',
+    card: '#FFFFFF',
+    inset: '#F0F2F5',
+    border: '#E3E6EB',
+    controlBorder: '#858E9B',
+    text: '#0B0D10',
+    textSecondary: '#5B6470',
+    accent: '#2F6FEB',
+    onAccent: '#FFFFFF',
+    accentText: '#2457C5',
+    accentSoft: '#E6EEFF',
+    successText: '#157347',
+    successSoft: '#E5F6EE',
+    warningText: '#925700',
+    warningSoft: '#FFF3E0',
+    errorText: '#BE2626',
+    errorSoft: '#FDECEC',
+    ripple: 'rgba(11, 13, 16, 0.1)',
+    scrim: 'rgba(11, 13, 16, 0.5)',
+  },
+  dark: {
+    screen: '#0B0D10',
+    card: '#15181D',
+    inset: '#1B1F26',
+    border: '#232831',
+    controlBorder: '#6B7482',
+    text: '#F2F4F7',
+    textSecondary: '#9AA3AF',
+    accent: '#2F6FEB',
+    onAccent: '#FFFFFF',
+    accentText: '#8FB3FF',
+    accentSoft: '#1B2A45',
+    successText: '#4CC38A',
+    successSoft: '#0F2A1E',
+    warningText: '#F5B34A',
+    warningSoft: '#2A1E0C',
+    errorText: '#FF7A7A',
+    errorSoft: '#2E1414',
+    ripple: 'rgba(242, 244, 247, 0.12)',
+    scrim: 'rgba(0, 0, 0, 0.65)',
+  },
+};
+
+/** Scanners need dark modules on a light background, so these do not follow the theme. */
+export const QR_COLORS = { module: '#000000', background: '#FFFFFF' };
