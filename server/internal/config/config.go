@@ -70,9 +70,9 @@ func (s SMTP) IsEnabled() bool {
 }
 
 func (d Database) validate() error {
-	// A scheduled job holds one connection for its lock and works on another.
-	if d.PoolSize < 2 {
-		return fmt.Errorf("DATABASE_POOL_SIZE must be at least 2, is %d", d.PoolSize)
+
+	if d.PoolSize < 1 {
+		return fmt.Errorf("DATABASE_POOL_SIZE must be at least 1, is %d", d.PoolSize)
 	}
 	if d.StatementTimeout < time.Millisecond {
 		return fmt.Errorf("DATABASE_STATEMENT_TIMEOUT must be at least 1ms, is %s", d.StatementTimeout)

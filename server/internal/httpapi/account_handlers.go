@@ -1,0 +1,7 @@
+package httpapi
+
+type accountHandlers struct{}
+
+func newAccountHandlers(_ Dependencies) accountHandlers {
+	return accountHandlers{}
+}

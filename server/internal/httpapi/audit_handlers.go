@@ -1,0 +1,7 @@
+package httpapi
+
+type auditHandlers struct{}
+
+func newAuditHandlers(_ Dependencies) auditHandlers {
+	return auditHandlers{}
+}

@@ -1,0 +1,7 @@
+package httpapi
+
+type correctionHandlers struct{}
+
+func newCorrectionHandlers(_ Dependencies) correctionHandlers {
+	return correctionHandlers{}
+}

@@ -1,0 +1,7 @@
+package httpapi
+
+type displayHandlers struct{}
+
+func newDisplayHandlers(_ Dependencies) displayHandlers {
+	return displayHandlers{}
+}

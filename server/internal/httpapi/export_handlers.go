@@ -1,0 +1,7 @@
+package httpapi
+
+type exportHandlers struct{}
+
+func newExportHandlers(_ Dependencies) exportHandlers {
+	return exportHandlers{}
+}

@@ -1,0 +1,7 @@
+package httpapi
+
+type organisationHandlers struct{}
+
+func newOrganisationHandlers(_ Dependencies) organisationHandlers {
+	return organisationHandlers{}
+}

@@ -1,0 +1,7 @@
+package httpapi
+
+type overviewHandlers struct{}
+
+func newOverviewHandlers(_ Dependencies) overviewHandlers {
+	return overviewHandlers{}
+}

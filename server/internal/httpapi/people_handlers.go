@@ -1,0 +1,7 @@
+package httpapi
+
+type peopleHandlers struct{}
+
+func newPeopleHandlers(_ Dependencies) peopleHandlers {
+	return peopleHandlers{}
+}

@@ -1,0 +1,7 @@
+package httpapi
+
+type periodLockHandlers struct{}
+
+func newPeriodLockHandlers(_ Dependencies) periodLockHandlers {
+	return periodLockHandlers{}
+}

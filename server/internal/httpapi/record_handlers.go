@@ -1,0 +1,7 @@
+package httpapi
+
+type recordHandlers struct{}
+
+func newRecordHandlers(_ Dependencies) recordHandlers {
+	return recordHandlers{}
+}

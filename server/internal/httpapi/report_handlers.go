@@ -1,0 +1,7 @@
+package httpapi
+
+type reportHandlers struct{}
+
+func newReportHandlers(_ Dependencies) reportHandlers {
+	return reportHandlers{}
+}

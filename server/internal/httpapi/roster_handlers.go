@@ -1,0 +1,7 @@
+package httpapi
+
+type rosterHandlers struct{}
+
+func newRosterHandlers(_ Dependencies) rosterHandlers {
+	return rosterHandlers{}
+}

@@ -1,0 +1,7 @@
+package httpapi
+
+type siteHandlers struct{}
+
+func newSiteHandlers(_ Dependencies) siteHandlers {
+	return siteHandlers{}
+}
