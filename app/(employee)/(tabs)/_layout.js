@@ -1,0 +1,1 @@
+export { EmployeeTabsLayout as default } from '../../../screens/navigation/TabLayouts';

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZE, SPACING } from '../constants/layout';
+import { useFormat } from '../hooks/format';
+import { useSession, useToday } from '../hooks/runtime';
+import { getPeriodRange, shiftPeriod } from '../utils/period';
+import { IconButton } from './IconButton';
+import { SegmentedControl } from './SegmentedControl';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Returns the `{ from, to }` dates of `period`; a null `anchorDate` stands for today. */
+export function usePeriodRange({ unit, anchorDate }) {
+  const today = useToday();
+  const weekStart = useSession((session) => session.me?.settings.weekStart);
+  return getPeriodRange({ unit, anchorDate: anchorDate ?? today }, weekStart);
+}
+
+/** Steps through weeks or months, up to the current one. Pressing the label returns to it. */
+export function PeriodStepper({ period, onChange }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateRange } = useFormat();
+  const today = useToday();
+  const range = usePeriodRange(period);
+  const isCurrent = range.to >= today;
+  const { unit } = period;
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label={t(`common:period.previous.${unit}`)}
+        onPress={() => onChange(shiftPeriod({ unit, anchorDate: range.from }, -1))}
+      />
+      <Touchable
+        accessibilityHint={t(`common:period.showCurrent.${unit}`)}
+        isDisabled={isCurrent}
+        onPress={() => onChange({ unit, anchorDate: null })}
+        style={styles.label}
+      >
+        <Text variant="strong" align="center" aria-live="polite">
+          {unit === 'month' ? formatDate(range.from, 'month') : formatDateRange(range)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label={t(`common:period.next.${unit}`)}
+        isDisabled={isCurrent}
+        onPress={() => onChange(shiftPeriod({ unit, anchorDate: range.from }, 1))}
+      />
+    </View>
+  );
+}
+
+export function PeriodPicker({ period, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.picker}>
+      <SegmentedControl
+        options={['week', 'month'].map((unit) => ({
+          value: unit,
+          label: t(`common:period.unit.${unit}`),
+        }))}
+        value={period.unit}
+        onChange={(unit) => onChange({ ...period, unit })}
+      />
+      <PeriodStepper period={period} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  label: {
+    flex: 1,
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+  },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACING } from '../constants/layout';
+import { useTheme } from '../hooks/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A header action or a filter chip. The pill is smaller than its touch target. */
+export function PillButton({ title, icon, isSelected, accessibilityLabel = title, ...props }) {
+  const { colors } = useTheme();
+  const isUnselected = isSelected === false;
+  const tone = isUnselected ? 'secondary' : 'accent';
+  const pillColors = isUnselected
+    ? { backgroundColor: colors.card, borderColor: colors.border }
+    : { backgroundColor: colors.accentSoft, borderColor: colors.accentSoft };
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-selected={isSelected}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.pill, pillColors]}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1}>
+          {title}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexShrink: 1,
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    borderRadius: SIZE.touchTarget / 2,
+  },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderRadius: SIZE.touchTarget / 2,
+    borderWidth: 1,
+  },
+});

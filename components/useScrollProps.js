@@ -1,0 +1,52 @@
+import { use, useState } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import { SIZE, SPACING } from '../constants/layout';
+import { BottomInsetContext } from '../contexts/ScreenContext';
+import { useTheme } from '../hooks/theme';
+
+/** Centres a screen's header, body and footer in one column. */
+export const columnStyle = {
+  width: '100%',
+  maxWidth: SIZE.contentMaxWidth,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.lg,
+};
+
+/**
+ * Returns the props of a scroll view or list inside a Screen. The spinner follows the promise of
+ * `onRefresh`, so a background refetch does not move the content.
+ */
+export function useScrollProps({ onRefresh } = {}) {
+  const { colors } = useTheme();
+  const bottomInset = use(BottomInsetContext);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return {
+    contentContainerStyle: [styles.content, { paddingBottom: bottomInset + SPACING.lg }],
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        tintColor={colors.textSecondary}
+        colors={[colors.accentText]}
+        progressBackgroundColor={colors.card}
+      />
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  content: { ...columnStyle, flexGrow: 1, paddingTop: SPACING.xs },
+});

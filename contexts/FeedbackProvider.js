@@ -1,0 +1,62 @@
+import { createContext, useMemo, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { RADIUS, SIZE } from '../constants/layout';
+
+const SNACKBAR_DURATION_MS = 4000;
+
+export const FeedbackContext = createContext(null);
+
+/** Holds the app's one snackbar and one confirmation dialog, above every screen and sheet. */
+export function FeedbackProvider({ children }) {
+  const [snackbar, setSnackbar] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
+
+  const feedback = useMemo(
+    () => ({
+      showSnackbar(message, action) {
+        AccessibilityInfo.announceForAccessibility(message);
+        // A new key restarts the timeout when one message replaces another.
+        setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
+      },
+      requestConfirmation(options) {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setConfirmation({ options, resolve }));
+      },
+    }),
+    [],
+  );
+
+  function answerConfirmation(isConfirmed) {
+    setConfirmation(null);
+    confirmation.resolve(isConfirmed);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {snackbar && (
+        <Snackbar
+          key={snackbar.key}
+          visible
+          duration={SNACKBAR_DURATION_MS}
+          action={snackbar.action}
+          onDismiss={() => setSnackbar(null)}
+          wrapperStyle={styles.snackbarWrapper}
+          style={styles.snackbar}
+        >
+          {snackbar.message}
+        </Snackbar>
+      )}
+      {confirmation && <ConfirmDialog {...confirmation.options} onAnswer={answerConfirmation} />}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clears a tab bar or a pinned footer button.
+  snackbarWrapper: { bottom: 80, maxWidth: SIZE.contentMaxWidth, alignSelf: 'center' },
+  snackbar: { marginHorizontal: 16, borderRadius: RADIUS.input },
+});

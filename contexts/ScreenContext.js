@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+/** 'employee' or 'admin' inside that tab navigator, null on any other screen. */
+export const WorkspaceContext = createContext(null);
+
+/** The height, in points, that system bars cover at the bottom of a screen's scrolling content. */
+export const BottomInsetContext = createContext(0);

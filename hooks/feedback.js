@@ -1,0 +1,27 @@
+import { use, useCallback } from 'react';
+
+import { FeedbackContext } from '../contexts/FeedbackProvider';
+import { useErrorMessage } from './errors';
+
+/** Returns `showSnackbar(message, action?)`, where `action` is `{ label, onPress }`. */
+export function useSnackbar() {
+  return use(FeedbackContext).showSnackbar;
+}
+
+/** Returns `showError(error)`, for a failed action that has no form to show the error in. */
+export function useErrorSnackbar() {
+  const showSnackbar = useSnackbar();
+  const getErrorMessage = useErrorMessage();
+  return useCallback(
+    (error) => showSnackbar(getErrorMessage(error)),
+    [showSnackbar, getErrorMessage],
+  );
+}
+
+/**
+ * Returns `requestConfirmation({ title, message, confirmLabel, cancelLabel?, isDestructive? })`,
+ * which resolves to the user's answer.
+ */
+export function useConfirmation() {
+  return use(FeedbackContext).requestConfirmation;
+}

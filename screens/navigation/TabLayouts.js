@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { ADMIN_TABS, EMPLOYEE_TABS } from '../../constants/tabs';
+import { WorkspaceContext } from '../../contexts/ScreenContext';
+import { useOverview } from '../../hooks/overview';
+import { useRuntime } from '../../hooks/runtime';
+
+function WorkspaceTabs({ workspace, tabs, badgeCounts = {} }) {
+  const { t } = useTranslation();
+  const { TabBar } = useRuntime().adapters;
+  return (
+    <WorkspaceContext value={workspace}>
+      <TabBar
+        tabs={tabs.map((tab) => ({
+          ...tab,
+          title: t(`common:tab.${tab.name}`),
+          badgeCount: badgeCounts[tab.name],
+        }))}
+      />
+    </WorkspaceContext>
+  );
+}
+
+export function EmployeeTabsLayout() {
+  return <WorkspaceTabs workspace="employee" tabs={EMPLOYEE_TABS} />;
+}
+
+export function AdminTabsLayout() {
+  const overview = useOverview().data;
+  const badgeCounts = overview && {
+    approvals: overview.approvalCount,
+    people: overview.deletionRequestCount,
+    flagged: overview.reviewCount + overview.correctionCount,
+  };
+  return <WorkspaceTabs workspace="admin" tabs={ADMIN_TABS} badgeCounts={badgeCounts} />;
+}
