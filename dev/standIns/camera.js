@@ -1,4 +1,4 @@
-import { createListeners } from './listeners.js';
+import { createListeners } from '../../utils/listeners.js';
 import { createPermission } from './permission.js';
 
 /** The camera without its view; `addComponents` adds the `Scanner` that listens to it. */

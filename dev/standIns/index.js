@@ -35,7 +35,7 @@ export function createStandIns({
   createServerChannel,
 } = {}) {
   const connectivity = createConnectivity();
-  const network = createNetwork(connectivity);
+  const network = createNetwork({ connectivity, clock });
   const push = createPush({ connectivity, createServerChannel });
 
   return {

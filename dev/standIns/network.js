@@ -11,7 +11,7 @@ function settleResponse(config, { status = 200, data, headers }) {
     status,
     data,
     config,
-    headers: new AxiosHeaders({ 'content-type': 'application/json', ...headers }),
+    headers: new AxiosHeaders(headers),
   };
   if (!config.validateStatus || config.validateStatus(status)) return response;
   const message = `Request failed with status code ${status}`;
@@ -19,7 +19,7 @@ function settleResponse(config, { status = 200, data, headers }) {
 }
 
 /** The phone's network as an axios adapter: it fails while offline, and can intercept single routes. */
-export function createNetwork(connectivity) {
+export function createNetwork({ connectivity, clock }) {
   const sendToServer = axios.getAdapter(['http', 'xhr']);
   const requests = [];
   const interceptors = new Set();
@@ -48,8 +48,11 @@ export function createNetwork(connectivity) {
 
     requests,
     failRequests: (route) => addInterceptor(route, throwNetworkError),
+    /** Answers as the API does, unless `response.headers` replaces the API's headers. */
     replaceResponses: (route, response) =>
-      addInterceptor(route, (config) => settleResponse(config, response)),
+      addInterceptor(route, (config) =>
+        settleResponse(config, { headers: { 'x-server-time': String(clock.now()) }, ...response }),
+      ),
     /** Holds the route's requests. The returned function sends them on to the server. */
     holdRequests(route) {
       let release;

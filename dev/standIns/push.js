@@ -1,4 +1,4 @@
-import { createListeners } from './listeners.js';
+import { createListeners } from '../../utils/listeners.js';
 
 /**
  * The fake PushChannel: `emit` delivers an event to every open channel.

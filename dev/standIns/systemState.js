@@ -1,4 +1,4 @@
-import { createListeners } from './listeners.js';
+import { createListeners } from '../../utils/listeners.js';
 
 export function createConnectivity() {
   const listeners = createListeners();

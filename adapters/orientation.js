@@ -1,0 +1,6 @@
+import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+
+export const orientation = {
+  allowRotation: () => unlockAsync(),
+  lockPortrait: () => lockAsync(OrientationLock.PORTRAIT_UP),
+};

@@ -1,0 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+export const sharing = {
+  shareText: (text) => Share.share({ message: text }),
+  copyText: (text) => setStringAsync(text),
+};
