@@ -15,7 +15,7 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
   const storedProfile = createStoredValue(storage, 'profile', { isValid: isProfile });
   /** `{ token, userId }` of a user, or `{ token, display }` of a display. */
   let credentials = null;
-  let rejectedToken = null;
+  let isTokenRejected = false;
   let lastRevision = 0;
   let appliedRevision = 0;
 
@@ -27,6 +27,7 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
 
   function setCredentials(newCredentials) {
     credentials = newCredentials;
+    isTokenRejected = false;
     return credentials ? storedCredentials.tryWrite(credentials) : storedCredentials.tryRemove();
   }
 
@@ -45,7 +46,7 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
     if (revision !== appliedRevision) return;
 
     const userState = deriveUserState({ me, hasDeviceKey, isAdministratorOnly });
-    const isExpired = !credentials || credentials.token === rejectedToken;
+    const isExpired = !credentials || isTokenRejected;
     store.setState({ ...userState, isExpired });
     await storedProfile.tryWrite({ me, isAdministratorOnly: userState.isAdministratorOnly });
   }
@@ -87,9 +88,9 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
     handleResponse({ token, renewedToken, error }) {
       if (!token || token !== credentials?.token) return;
       if (error?.status === 401) {
-        rejectedToken = token;
+        isTokenRejected = true;
         if (store.getState().phase !== 'signedOut') store.setState({ isExpired: true });
-      } else if (renewedToken) {
+      } else if (renewedToken && !isTokenRejected) {
         setCredentials({ ...credentials, token: renewedToken });
       }
     },
