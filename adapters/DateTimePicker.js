@@ -51,7 +51,7 @@ function IosSheet({ mode, initialDate, onConfirm, onCancel }) {
         onValueChange={(_event, pickedDate) => setDate(pickedDate)}
         style={styles.picker}
       />
-      <Button title={t('common:done')} onPress={() => onConfirm(date)} />
+      <Button title={t('common:action.done')} onPress={() => onConfirm(date)} />
     </Sheet>
   );
 }

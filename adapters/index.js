@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { appearance } from './appearance';
 import { appState } from './appState';
 import { camera } from './camera';
 import { clock } from './clock';
@@ -39,6 +40,7 @@ export function createAdapters() {
     haptics,
     connectivity,
     appState,
+    appearance,
     keepAwake,
     orientation,
     systemSettings,

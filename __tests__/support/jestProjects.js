@@ -22,7 +22,7 @@ function createProjects(overrides) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: path.join(__dirname, '../..'),
-    modulePathIgnorePatterns: ['<rootDir>/server/cmd', '<rootDir>/build', '<rootDir>/dist'],
+    modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/dev/dist'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,4 +1,3 @@
-/* global document */
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 

@@ -1,4 +1,3 @@
-/* global document, navigator, sessionStorage */
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 
@@ -14,6 +13,11 @@ function createTabStorage(name, initialEntries) {
     entries: JSON.parse(sessionStorage.getItem(name)) ?? initialEntries,
     onChange: (entries) => sessionStorage.setItem(name, JSON.stringify(entries)),
   });
+}
+
+// The setting holds the address for phones. A browser uses the host that served the page.
+function getApiUrl() {
+  return `http://${location.hostname}:${new URL(process.env.EXPO_PUBLIC_API_URL).port}`;
 }
 
 function readBrowserLocale() {
@@ -34,7 +38,7 @@ async function pickFile({ mimeTypes }) {
 
 /** The stand-ins, joined to what a browser does have: time, storage, files and a WebSocket. */
 export function createBrowserPhone(launch) {
-  const apiUrl = launch.apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+  const apiUrl = launch.apiUrl ?? getApiUrl();
   const clock = launch.fixedTime ? { ...systemClock, now: () => launch.fixedTime } : systemClock;
   const phone = createStandIns({
     apiUrl,

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-const DEFAULT_SERVER_URL = 'postgres://postgres@127.0.0.1:5432/postgres';
+const DEFAULT_SERVER_URL = 'postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable';
 const CONNECT_TIMEOUT_MS = 5000;
 
 /** DATABASE_URL selects the PostgreSQL server only. The database that it names is never opened. */

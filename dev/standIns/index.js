@@ -5,6 +5,7 @@ import { createLocation } from './location.js';
 import { createNetwork } from './network.js';
 import { createPush } from './push.js';
 import {
+  createAppearance,
   createHaptics,
   createKeepAwake,
   createNotifications,
@@ -53,6 +54,7 @@ export function createStandIns({
     haptics: createHaptics(),
     connectivity,
     appState: createAppState(),
+    appearance: createAppearance(),
     keepAwake: createKeepAwake(),
     orientation: createOrientation(),
     systemSettings: createSystemSettings(),

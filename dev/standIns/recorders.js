@@ -1,6 +1,11 @@
 // Stand-ins for the adapters that only have an effect on the phone. Each records what it was asked to do.
 import { createPermission } from './permission.js';
 
+export function createAppearance() {
+  const appliedThemes = [];
+  return { apply: async (theme) => void appliedThemes.push(theme), appliedThemes };
+}
+
 export function createHaptics() {
   const vibrations = [];
   return {

@@ -1,5 +1,4 @@
 // These functions are serialised and run in the page, so they use nothing outside their own bodies.
-/* global document, getComputedStyle, MutationObserver */
 
 /** Resolves once the fonts are loaded and the DOM has been unchanged for a moment, or at a timeout. */
 export async function waitForStableDom() {

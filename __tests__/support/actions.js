@@ -1,0 +1,19 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the button to be on the screen and enabled, then presses it. */
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Types each value into the field whose label is its key. */
+export async function fillFields(valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    fireEvent.changeText(await screen.findByLabelText(label), value);
+  }
+}
+
+/** Answers the open stand-in picker with `yyyy-MM-dd` or `HH:mm`. */
+export async function pickDateTime(value) {
+  await fillFields({ 'Picker value': value });
+  await pressButton('Confirm picker');
+}

@@ -1,0 +1,1 @@
+export default [{ name: 'not-found', path: '/no-such-page' }];
