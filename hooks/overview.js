@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { MINUTE_MS } from '../utils/duration';
 import { useRuntime } from './runtime';
 
 export function useOverview() {
@@ -7,5 +8,7 @@ export function useOverview() {
   return useQuery({
     queryKey: ['overview'],
     queryFn: ({ signal }) => api.call('getOverview', { signal }),
+    // A display's contact raises no live event.
+    refetchInterval: MINUTE_MS,
   });
 }
