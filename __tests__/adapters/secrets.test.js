@@ -13,13 +13,13 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 test.each([
-  ['getItem', 'getItemAsync', ['key']],
-  ['setItem', 'setItemAsync', ['key', 'value']],
-  ['removeItem', 'deleteItemAsync', ['key']],
+  ['getItem', SecureStore.getItemAsync, ['key']],
+  ['setItem', SecureStore.setItemAsync, ['key', 'value']],
+  ['removeItem', SecureStore.deleteItemAsync, ['key']],
 ])('%s uses items that no backup carries to another phone', async (method, libraryMethod, args) => {
   await secureStorage[method](...args);
 
-  expect(SecureStore[libraryMethod]).toHaveBeenCalledWith(...args, { keychainAccessible: 6 });
+  expect(libraryMethod).toHaveBeenCalledWith(...args, { keychainAccessible: 6 });
 });
 
 test('random bytes come from getRandomValues', () => {

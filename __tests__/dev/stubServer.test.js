@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create } from 'axios';
 
 import { startStubServer } from '../../dev/stubServer';
 
@@ -10,7 +10,7 @@ let client;
 
 beforeEach(async () => {
   stub = await startStubServer();
-  client = axios.create({
+  client = create({
     baseURL: stub.apiUrl,
     headers: { Authorization: `Bearer ${EMAIL}` },
     proxy: false,

@@ -1,4 +1,4 @@
-import axios, { AxiosError, AxiosHeaders } from 'axios';
+import { AxiosError, AxiosHeaders, getAdapter } from 'axios';
 
 import { matchesRoute } from './route.js';
 
@@ -20,7 +20,7 @@ function settleResponse(config, { status = 200, data, headers }) {
 
 /** The phone's network as an axios adapter: it fails while offline, and can intercept single routes. */
 export function createNetwork({ connectivity, clock }) {
-  const sendToServer = axios.getAdapter(['http', 'xhr']);
+  const sendToServer = getAdapter(['http', 'xhr']);
   const requests = [];
   const interceptors = new Set();
 
