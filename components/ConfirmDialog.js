@@ -7,11 +7,22 @@ import { SurfaceContext } from '../contexts/ThemeContext';
 import { Button } from './Button';
 import { Text } from './Text';
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}) {
   const { t } = useTranslation();
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-      <ScrollView alwaysBounceVertical={false} style={styles.body} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
         <SurfaceContext value="card">
           <Text variant="heading" role="heading">
             {title}

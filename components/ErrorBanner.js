@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useErrorMessage } from '../hooks/errors';
+import { useErrorAction, useErrorMessage } from '../hooks/errors';
 import { Banner } from './Banner';
 
 /** Shows and announces a failed request. Renders nothing while `error` is null. */
 export function ErrorBanner({ error, onRetry, style }) {
-  const { t } = useTranslation();
+  const action = useErrorAction(error, onRetry);
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : null;
 
@@ -20,8 +19,8 @@ export function ErrorBanner({ error, onRetry, style }) {
     <Banner
       tone="error"
       message={message}
-      actionLabel={onRetry && t('common:action.retry')}
-      onPress={onRetry && (() => onRetry())}
+      actionLabel={action?.label}
+      onPress={action?.onPress}
       style={style}
     />
   );

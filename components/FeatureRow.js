@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/layout';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 

@@ -10,8 +10,8 @@ function findTextViolation(text, { minLength = 0, maxLength = Infinity, format, 
   if (length < minLength) return { rule: 'minLength', count: minLength };
   if (length > maxLength) return { rule: 'maxLength', count: maxLength };
   if (pattern && !new RegExp(pattern).test(text)) {
- return { rule: format === 'email' ? 'email' : 'pattern' };
-}
+    return { rule: format === 'email' ? 'email' : 'pattern' };
+  }
   return null;
 }
 

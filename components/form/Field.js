@@ -10,7 +10,10 @@ export function useFieldBoxStyle({ hasError, isFocused }) {
   const { colors } = useTheme();
   const backgroundColor = useControlBackground();
   const validBorderColor = isFocused ? colors.accent : colors.border;
-  return [styles.box, { backgroundColor, borderColor: hasError ? colors.errorText : validBorderColor }];
+  return [
+    styles.box,
+    { backgroundColor, borderColor: hasError ? colors.errorText : validBorderColor },
+  ];
 }
 
 /** Places a label above a control, and its error or hint below. */

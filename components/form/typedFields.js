@@ -41,6 +41,9 @@ export function PasswordField({ isNew = false, ...props }) {
     <TextField
       name="password"
       label={t('common:field.password')}
+      hint={
+        isNew ? t('common:field.newPasswordHint', { count: props.limits.minLength }) : undefined
+      }
       validate={validateByteLength}
       secureTextEntry={!isRevealed}
       autoComplete={isNew ? 'new-password' : 'current-password'}

@@ -1,0 +1,1 @@
+export { PhoneReplacedScreen as default } from '../screens/auth/PhoneReplacedScreen';
