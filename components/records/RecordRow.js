@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '..';
+import { useFormat } from '../../hooks/format';
+import { getShiftProblem, getSyncStatus } from '../../utils/recordStatus';
+import { isCountedRecord } from '../../utils/timesheet';
+import { getLocalDate } from '../../utils/timestamp';
+import { RecordTypeIcon } from './RecordTypeIcon';
+import { SyncBadge } from './SyncBadge';
+
+/** Once a record is safely on the server, a problem of its shift is the more useful badge. */
+function getRowStatus(record, shift) {
+  const status = getSyncStatus(record);
+  const isShiftEnd = shift && (shift.exit ?? shift.entry).id === record.id;
+  const isSettled = status === 'sent' || status === 'manual';
+  return (isShiftEnd && isSettled && getShiftProblem(shift)) || status;
+}
+
+export function RecordRow({ record, shift, onPress }) {
+  const { t } = useTranslation();
+  const { formatTime, joinDetails } = useFormat();
+  const status = getRowStatus(record, shift);
+  const hasReason = record.reason && (status === 'rejected' || status === 'underReview');
+  const details = [
+    getLocalDate(record.scannedAt) > record.workDate && t('records:nextDay'),
+    record.isManual && status !== 'manual' && t('records:status.manual'),
+    hasReason ? t(`records:reason.${record.reason}`) : record.siteName,
+  ];
+
+  return (
+    <ListRow
+      leading={<RecordTypeIcon type={record.type} isCounted={isCountedRecord(record)} />}
+      title={t(`records:type.${record.type}`)}
+      subtitle={joinDetails(...details.filter(Boolean))}
+      badge={<SyncBadge status={status} />}
+      value={formatTime(record.scannedAt)}
+      isValueStrong={isCountedRecord(record)}
+      onPress={onPress}
+      hasChevron={false}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { RecordRow } from './RecordRow';
+export { RecordTypeIcon } from './RecordTypeIcon';
+export { SyncBadge } from './SyncBadge';
