@@ -19,7 +19,7 @@ info:
     | `display` | A display token. |
 
     Limits: a JSON body holds at most 64 KiB, a roster file 5 MB and 20,000 rows, and a date range 366 days. Dates lie in
-    the years 2000 to 2999.
+    the years 1900 to 2999.
 security:
   - bearerAuth: []
 paths:
@@ -1013,7 +1013,7 @@ components:
     # Values
     Id: { type: string, pattern: '^[a-z0-9]{12}$' }
     Uuid: { type: string, pattern: '^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$' }
-    Date: { type: string, format: date, pattern: '^2[0-9]{3}-' }
+    Date: { type: string, format: date, pattern: '^(19|2[0-9])[0-9]{2}-' }
     Timestamp: { type: string, format: date-time }
     Name: { type: string, minLength: 1, maxLength: 100, pattern: '\S' }
     Email:
@@ -1253,7 +1253,7 @@ components:
         scannedAt:
           type: string
           format: date-time
-          description: RFC 3339 with the phone's offset, in the years 1970 to 2999. It is signed as epoch milliseconds.
+          description: RFC 3339 with the phone's offset, in the years 1970 to 2199. It is signed as epoch milliseconds.
         qrWindow: { type: integer, format: int64, minimum: 0, maximum: 9007199254740991 }
         qrMac: { type: string, pattern: '^[0-9a-f]{16}$' }
         lat: { $ref: '#/components/schemas/Latitude' }

@@ -1,8 +1,9 @@
-// Package daterange validates the from and to parameters of the API.
+// Package daterange validates the from and to parameters of a request.
 package daterange
 
 import (
 	"fmt"
+	"time"
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
@@ -10,13 +11,18 @@ import (
 
 const maxDayCount = 366
 
-// Validate refuses a range that is reversed or longer than 366 days. Both dates are inclusive.
-func Validate(from, to api.Date) error {
+// Range is an inclusive range of dates.
+type Range struct {
+	From, To time.Time
+}
+
+// New returns the range, or an error that names `to` if the range is reversed or too long.
+func New(from, to api.Date) (Range, error) {
 	if to.Before(from.Time) {
-		return apperror.NewInvalid("to", "must not be before from")
+		return Range{}, apperror.NewInvalid("to", "must not be before from")
 	}
-	if !to.Before(from.AddDate(0, 0, maxDayCount)) {
-		return apperror.NewInvalid("to", fmt.Sprintf("must give a range of at most %d days", maxDayCount))
+	if to.After(from.AddDate(0, 0, maxDayCount-1)) {
+		return Range{}, apperror.NewInvalid("to", fmt.Sprintf("must end a range of at most %d days", maxDayCount))
 	}
-	return nil
+	return Range{From: from.Time, To: to.Time}, nil
 }

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"shiftmark/server/api"
+	"shiftmark/server/internal/timezone"
 )
 
 // Record is a row of records.
@@ -25,6 +26,8 @@ type Record struct {
 	Lat             *float64
 	Lng             *float64
 	AccuracyM       *float64
+	IsMocked        bool
+	IsClockRollback bool
 	Signature       []byte
 
 	ServerStatus      api.ServerStatus
@@ -41,6 +44,11 @@ type Record struct {
 	Type        api.RecordType
 	WorkDate    time.Time
 	IsLongShift bool
+}
+
+// GetLocalTime returns ScannedAt in the site's UTC offset.
+func (r Record) GetLocalTime() time.Time {
+	return timezone.ApplyOffset(r.ScannedAt, r.UTCOffsetSec)
 }
 
 // Shift is a row of shifts.

@@ -40,6 +40,12 @@ func (s Shift) IsOpen(now time.Time) bool {
 	return s.ExitAt.IsZero() && !s.IsSuperseded && now.Sub(s.EntryAt) <= OpenEntryLimit
 }
 
+// Equal reports whether both shifts have the same instants, site and state.
+func (s Shift) Equal(other Shift) bool {
+	return s.WorkDate.Equal(other.WorkDate) && s.SiteID == other.SiteID && s.EntryAt.Equal(other.EntryAt) &&
+		s.ExitAt.Equal(other.ExitAt) && s.IsPending == other.IsPending && s.IsSuperseded == other.IsSuperseded
+}
+
 // GetLocalDate returns the date of instant in its own location.
 func GetLocalDate(instant time.Time) time.Time {
 	year, month, day := instant.Date()

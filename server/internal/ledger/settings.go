@@ -1,0 +1,36 @@
+package ledger
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+)
+
+// ApplyMaxShiftHours re-derives the unlocked shifts that a new max_shift_hours may affect. The caller has updated the
+// organisation's row in tx.
+func ApplyMaxShiftHours(tx *gorm.DB, orgID string) error {
+	if err := LockAllUsers(tx, orgID); err != nil {
+		return err
+	}
+	var affectedUsers []struct {
+		UserID      string
+		ChangedFrom time.Time
+	}
+	err := tx.Raw(`
+		SELECT shifts.user_id, min(shifts.started_at) AS changed_from
+		FROM organisations
+		JOIN users ON users.org_id = organisations.id
+		JOIN shifts ON shifts.user_id = users.id AND shifts.work_date > coalesce(organisations.locked_through, '-infinity')
+		WHERE organisations.id = ?
+			AND (shifts.is_pending OR shifts.exit_at - shifts.entry_at > make_interval(hours => organisations.max_shift_hours))
+		GROUP BY shifts.user_id`, orgID).Scan(&affectedUsers).Error
+	if err != nil {
+		return err
+	}
+	for _, user := range affectedUsers {
+		if err := Rederive(tx, user.UserID, user.ChangedFrom); err != nil {
+			return err
+		}
+	}
+	return nil
+}

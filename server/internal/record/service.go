@@ -1,0 +1,58 @@
+// Package record judges and stores uploaded scans, lists records, and applies administrators' reviews.
+package record
+
+import (
+	"gorm.io/gorm"
+
+	"shiftmark/server/api"
+	"shiftmark/server/internal/clock"
+	"shiftmark/server/internal/event"
+	"shiftmark/server/internal/model"
+)
+
+// Service implements the operations on records.
+type Service struct {
+	db     *gorm.DB
+	clock  clock.Clock
+	events *event.Hub
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, timeSource clock.Clock, events *event.Hub) *Service {
+	return &Service{db: db, clock: timeSource, events: events}
+}
+
+// detailedRecord is a record with the names and the lock state that the API shows with it.
+type detailedRecord struct {
+	model.Record
+	SiteName     *string
+	ReviewerName *string
+	IsLocked     bool
+}
+
+const detailColumns = `records.*, sites.name AS site_name, reviewers.full_name AS reviewer_name,
+	coalesce(records.work_date <= organisations.locked_through, false) AS is_locked`
+
+func selectDetails(db *gorm.DB, orgID string) *gorm.DB {
+	return db.Table("records").Select(detailColumns).
+		Joins("JOIN organisations ON organisations.id = records.org_id").
+		Joins("LEFT JOIN sites ON sites.id = records.site_id").
+		Joins("LEFT JOIN users AS reviewers ON reviewers.id = records.reviewed_by").
+		Where("records.org_id = ?", orgID)
+}
+
+func (r detailedRecord) toAPI() api.Record {
+	result := api.Record{
+		ID: r.ID, UserID: r.UserID, SiteID: r.SiteID, SiteName: r.SiteName,
+		Type: r.Type, ClaimedType: r.ClaimedType, FixedType: r.FixedType,
+		ScannedAt: r.GetLocalTime(), WorkDate: api.Date{Time: r.WorkDate}, ReceivedAt: r.ReceivedAt,
+		ServerStatus: r.ServerStatus, Reason: r.Reason, DistanceM: r.DistanceM, AccuracyM: r.AccuracyM,
+		IsManual: r.IsManual, IsVoided: r.VoidedAt != nil,
+		IsLongShift: r.IsLongShift, LongShiftApproved: r.LongShiftApproved || r.IsLocked,
+		ReviewedAt: r.ReviewedAt, ReviewedBy: r.ReviewerName, Note: r.Note,
+	}
+	if r.IsMocked {
+		result.Mocked = new(true)
+	}
+	return result
+}
