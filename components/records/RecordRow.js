@@ -16,13 +16,14 @@ function getRowStatus(record, shift) {
   return (isShiftEnd && isSettled && getShiftProblem(shift)) || status;
 }
 
-export function RecordRow({ record, shift, onPress }) {
+/** Under the heading of its work date, an exit after midnight says that it is of the next day. */
+export function RecordRow({ record, shift, isGroupedByWorkDate = true, onPress }) {
   const { t } = useTranslation();
   const { formatTime, joinDetails } = useFormat();
   const status = getRowStatus(record, shift);
   const hasReason = record.reason && (status === 'rejected' || status === 'underReview');
   const details = [
-    getLocalDate(record.scannedAt) > record.workDate && t('records:nextDay'),
+    isGroupedByWorkDate && getLocalDate(record.scannedAt) > record.workDate && t('records:nextDay'),
     record.isManual && status !== 'manual' && t('records:status.manual'),
     hasReason ? t(`records:reason.${record.reason}`) : record.siteName,
   ];

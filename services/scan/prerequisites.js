@@ -1,3 +1,17 @@
+const PREREQUISITE_CODES = [
+  'noScreenLock',
+  'cameraDenied',
+  'locationServicesOff',
+  'locationDenied',
+  'permissionsNeeded',
+  'approximateLocation',
+];
+
+/** Tells a setting of the phone, which blocks every attempt, from the failure of one attempt. */
+export function isPrerequisite(failure) {
+  return PREREQUISITE_CODES.includes(failure.code);
+}
+
 /** Resolves to the failure that keeps this phone from scanning, or to null. Prompts for nothing. */
 export async function findMissingPrerequisite({ camera, location, screenLock }) {
   const [hasScreenLock, cameraStatus, locationPermission, hasLocationServices] = await Promise.all([

@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { SECOND_MS } from '../../utils/duration.js';
 import { createPositionTracker } from './positionTracker.js';
-import { findMissingPrerequisite, requestScanPermissions } from './prerequisites.js';
+import {
+  findMissingPrerequisite,
+  isPrerequisite,
+  requestScanPermissions,
+} from './prerequisites.js';
 import { watchResult } from './resultWatcher.js';
 import { checkPosition, readCode, saveRecord, ScanError } from './scanRecord.js';
 
@@ -52,7 +56,11 @@ export function createScanFlow(runtime, { getPromptOptions }) {
 
   function failAttempt(failure) {
     endRun();
-    store.setState({ step: 'failed', failure, feedback: 'error' });
+    store.setState({
+      step: isPrerequisite(failure) ? 'blocked' : 'failed',
+      failure,
+      feedback: 'error',
+    });
   }
 
   async function runGuarded(task) {
@@ -65,16 +73,20 @@ export function createScanFlow(runtime, { getPromptOptions }) {
     }
   }
 
-  /** Checks the prerequisites and starts the camera and the location watch. */
-  function restart() {
+  function reset() {
     endRun();
-    // A blocked screen stays as it is during the check, which would otherwise make it flash.
+    // A blocked screen stays as it is until the next check has a result, or it would flash.
     if (store.getState().step !== 'blocked') store.setState({ step: 'checking', ...EMPTY_OUTCOME });
-    if (!unsubscribeFromAppState || adapters.appState.getState() === 'background') return undefined;
-    return runGuarded(async (isCurrent) => {
+  }
+
+  /** Checks the prerequisites and starts the camera and the location watch. */
+  async function restart() {
+    reset();
+    if (!unsubscribeFromAppState || adapters.appState.getState() === 'background') return;
+    await runGuarded(async (isCurrent) => {
       const failure = await findMissingPrerequisite(adapters);
       if (!isCurrent()) return;
-      store.setState({ step: failure ? 'blocked' : 'scanning', failure });
+      store.setState({ step: failure ? 'blocked' : 'scanning', ...EMPTY_OUTCOME, failure });
       if (failure) return;
       tracker.start();
       startTimer(tracker.stop, IDLE_WATCH_TIMEOUT_MS);
@@ -125,7 +137,7 @@ export function createScanFlow(runtime, { getPromptOptions }) {
     const { step } = store.getState();
     const isWatching = step === 'scanning' || step === 'locating';
     const isWaiting = step === 'checking' || step === 'blocked';
-    if (appState === 'background' && (isWatching || isWaiting)) restart();
+    if (appState === 'background' && (isWatching || isWaiting)) reset();
     if (appState === 'active' && isWaiting) restart();
   }
 
@@ -142,12 +154,12 @@ export function createScanFlow(runtime, { getPromptOptions }) {
     close() {
       unsubscribeFromAppState?.();
       unsubscribeFromAppState = undefined;
-      endRun();
+      reset();
     },
 
     /** The camera reports a code many times a second; the step changes before this returns. */
     async handleCode(text) {
-      if (!currentRun || store.getState().step !== 'scanning') return;
+      if (store.getState().step !== 'scanning') return;
       await runGuarded((isCurrent) => runAttempt(text, isCurrent));
     },
 

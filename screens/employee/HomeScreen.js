@@ -1,0 +1,107 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListSkeleton,
+  RefreshErrorBanner,
+  Screen,
+} from '../../components';
+import { ProblemNotice, QueueNotices } from '../../components/home/HomeNotices';
+import { LatestRecords } from '../../components/home/LatestRecords';
+import { StatusCard } from '../../components/home/StatusCard';
+import { useFormat } from '../../hooks/format';
+import { useRecords } from '../../hooks/records';
+import { useClockValue, useSession, useToday, useUnsentCount } from '../../hooks/runtime';
+import { addDaysToDate } from '../../utils/period';
+import { findOpenShift } from '../../utils/recordDays';
+
+// Covers this week and this month, so that History and Hours also open from the cache.
+const LOADED_DAY_COUNT = 35;
+
+function getDayPart(now) {
+  const hour = new Date(now).getHours();
+  if (hour >= 5 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+}
+
+function HomeContent({ records: { days, isComplete, error, refresh }, today }) {
+  const { t } = useTranslation();
+  const isExpired = useSession((session) => session.isExpired);
+  const unsentCount = useUnsentCount();
+  // A notice about the queue already explains why nothing could be refreshed.
+  const refreshNotice = !isExpired && unsentCount === 0 && (
+    <RefreshErrorBanner error={error} onRetry={refresh} />
+  );
+
+  if (days.length === 0) {
+    if (!isComplete && !error) return <ListSkeleton cardCount={1} rowCount={2} />;
+    return (
+      <>
+        <QueueNotices />
+        {isComplete && refreshNotice}
+        {isComplete ? (
+          <EmptyState
+            icon="qr-code-outline"
+            title={t('home:empty.title')}
+            message={t('home:empty.message')}
+          />
+        ) : (
+          <ErrorState error={error} onRetry={refresh} />
+        )}
+      </>
+    );
+  }
+
+  // A night shift belongs to the date of its entry, and stays on Home for as long as it runs.
+  const openShift = findOpenShift(days);
+  const workDate = openShift?.date ?? today;
+  const shifts = days.flatMap((day) => day.shifts);
+  return (
+    <>
+      <StatusCard
+        shifts={shifts.filter((shift) => shift.date === workDate)}
+        openShift={openShift}
+        lastExit={shifts[shifts.length - 1]?.exit}
+        today={today}
+      />
+      <QueueNotices />
+      {refreshNotice}
+      <ProblemNotice days={days} today={today} />
+      <LatestRecords days={days} workDate={workDate} today={today} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const router = useRouter();
+  const today = useToday();
+  const dayPart = useClockValue(getDayPart);
+  // A site in another time zone can be a day ahead of the phone.
+  const records = useRecords({
+    from: addDaysToDate(today, -LOADED_DAY_COUNT),
+    to: addDaysToDate(today, 1),
+  });
+
+  return (
+    <Screen
+      eyebrow={formatDate(today, 'full')}
+      title={t(`home:greeting.${dayPart}`)}
+      onRefresh={records.refresh}
+      footer={
+        <Button
+          title={t('home:scan')}
+          icon="scan-outline"
+          size="large"
+          onPress={() => router.navigate('/scan')}
+        />
+      }
+    >
+      <HomeContent records={records} today={today} />
+    </Screen>
+  );
+}

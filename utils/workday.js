@@ -1,0 +1,56 @@
+import { HOUR_MS, roundToMinutes } from './duration.js';
+import { getScanTime, sumDurationMs } from './timesheet.js';
+import { getLocalTime } from './timestamp.js';
+
+const DAYTIME_START_HOUR = 6;
+const MINIMUM_SPAN_HOURS = 12;
+
+/** Returns `shifts` with the open one counted as if its exit were scanned at `now`. */
+export function includeRunningTime(shifts, { now, maxShiftHours }) {
+  return shifts.map((shift) => {
+    if (shift.state !== 'open') return shift;
+    const durationMs = Math.max(0, now - getScanTime(shift.entry));
+    const isPending =
+      shift.entry.serverStatus === 'flagged' || durationMs > maxShiftHours * HOUR_MS;
+    return { ...shift, durationMs, state: isPending ? 'pending' : 'worked' };
+  });
+}
+
+export function sumMinutes(shifts, state) {
+  return roundToMinutes(sumDurationMs(shifts, state));
+}
+
+function getEntryHour({ entry }) {
+  const [hours, minutes] = getLocalTime(entry.scannedAt).split(':').map(Number);
+  return hours + minutes / 60;
+}
+
+/**
+ * Lays one day's shifts on an axis of at least 12 hours: 06:00 to 18:00 when they fit in it.
+ * `labels` are the 'HH:mm' of its start, middle and end; `start` and `length` are fractions of it.
+ */
+export function buildTimeline(shifts) {
+  const timedShifts = shifts.filter(({ state }) => state === 'worked' || state === 'pending');
+  const entryHours = timedShifts.map(getEntryHour);
+  const firstHour = Math.min(...entryHours);
+  const lastHour = Math.max(
+    ...timedShifts.map((shift, index) => entryHours[index] + shift.durationMs / HOUR_MS),
+  );
+  const isDaytime =
+    firstHour >= DAYTIME_START_HOUR && lastHour <= DAYTIME_START_HOUR + MINIMUM_SPAN_HOURS;
+  const startHour = isDaytime ? DAYTIME_START_HOUR : Math.floor(firstHour);
+  // An even span puts the middle label on a whole hour.
+  const spanHours = Math.max(MINIMUM_SPAN_HOURS, 2 * Math.ceil((lastHour - startHour) / 2));
+
+  return {
+    labels: [0, 0.5, 1].map(
+      (fraction) => `${String((startHour + fraction * spanHours) % 24).padStart(2, '0')}:00`,
+    ),
+    segments: timedShifts.map((shift, index) => ({
+      id: shift.entry.id,
+      start: (entryHours[index] - startHour) / spanHours,
+      length: shift.durationMs / HOUR_MS / spanHours,
+      isPending: shift.state === 'pending',
+    })),
+  };
+}
