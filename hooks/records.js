@@ -3,10 +3,10 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { selectLocalRecords } from '../stores/queue';
-import { isDateInRange } from '../utils/period';
+import { isDateInRange, listDates } from '../utils/period';
 import { buildRecordDays, findOpenShift, getWorkDate, mergeRecords } from '../utils/recordDays';
 import { getScanTime, PAIRING_WINDOW_MS } from '../utils/timesheet';
-import { useClockValue, useRuntime, useSession } from './runtime';
+import { useClockValue, useRuntime, useSession, useToday } from './runtime';
 
 function useCachedRecords() {
   const { stores } = useRuntime();
@@ -44,11 +44,21 @@ export function useCachedDays(from) {
   return hasWindowEnded ? daysAfterWindow : daysInWindow;
 }
 
+/** Tells whether every date of the range, up to today, has been fetched at some time. */
+function useIsRangeLoaded({ from, to }) {
+  const today = useToday();
+  const loadedDates = useStore(useRuntime().stores.history, (state) => state.loadedDates);
+  return useMemo(
+    () => listDates({ from, to }).every((date) => date > today || loadedDates.includes(date)),
+    [from, to, today, loadedDates],
+  );
+}
+
 /** The user's days in a range of work dates: cached at once, then refreshed from the server. */
 export function useRecords({ from, to }) {
-  const { history, queue, stores } = useRuntime();
+  const { history, queue } = useRuntime();
   const isActive = useSession((state) => state.phase === 'active');
-  const isComplete = useStore(stores.history, (state) => state.loadedDates.includes(from));
+  const isComplete = useIsRangeLoaded({ from, to });
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { error, refetch } = useQuery({
     queryKey: ['records', 'own', from, to],

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios, isCancel } from 'axios';
 
 import { ApiError, createOfflineError } from './apiError.js';
 import { OPERATIONS } from './generated/operations.js';
@@ -43,7 +43,7 @@ export function createApiClient({
   onResponse = () => {},
   onUnreachable = () => {},
 }) {
-  const http = axios.create({
+  const http = createAxios({
     baseURL: baseUrl,
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
@@ -67,7 +67,7 @@ export function createApiClient({
   async function sendRequest(config) {
     const sentAtMs = clock.getPhoneTime();
     const response = await http.request(config).catch((error) => {
-      if (axios.isCancel(error)) throw error;
+      if (isCancel(error)) throw error;
       return null;
     });
     if (!response || !isApiResponse(response)) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import vectors from '../../server/api/vectors/qr.json';
 import { formatQrPayload, getQrWindow, parseQrPayload } from '../../utils/qrPayload';

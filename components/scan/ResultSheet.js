@@ -37,7 +37,7 @@ function getCorrectionParams(record, suspectShift) {
     return { date: suspectShift.date, kind: 'add', type: 'exit' };
   }
   if (record.isLocalOnly) return { date: getLocalDate(record.scannedAt), kind: 'add' };
-  return { date: record.workDate, recordId: record.id };
+  return { recordId: record.id };
 }
 
 function ResultSummary({ record, status }) {
@@ -113,14 +113,12 @@ export function ResultSheet({ record, isSending, onScanAgain, onClose }) {
         variant={isRejected ? 'secondary' : 'primary'}
         onPress={onClose}
       />
-      {(isRejected || suspectShift) && (
-        <Button
-          title={t('scan:action.correction')}
-          variant="text"
-          size="small"
-          onPress={() => openCorrection(getCorrectionParams(record, suspectShift))}
-        />
-      )}
+      <Button
+        title={t('scan:action.correction')}
+        variant="text"
+        size="small"
+        onPress={() => openCorrection(getCorrectionParams(record, suspectShift))}
+      />
     </>
   );
 

@@ -18,7 +18,8 @@ import { useClockValue, useSession, useToday, useUnsentCount } from '../../hooks
 import { addDaysToDate } from '../../utils/period';
 import { findOpenShift } from '../../utils/recordDays';
 
-// Covers this week and this month, so that History and Hours also open from the cache.
+// Before today, it covers this week and this month, so that History and Hours open from the cache.
+// After today, it marks dates as known to be empty, so that they count as complete when offline.
 const LOADED_DAY_COUNT = 35;
 
 function getDayPart(now) {
@@ -81,10 +82,9 @@ export function HomeScreen() {
   const router = useRouter();
   const today = useToday();
   const dayPart = useClockValue(getDayPart);
-  // A site in another time zone can be a day ahead of the phone.
   const records = useRecords({
     from: addDaysToDate(today, -LOADED_DAY_COUNT),
-    to: addDaysToDate(today, 1),
+    to: addDaysToDate(today, LOADED_DAY_COUNT),
   });
 
   return (
