@@ -23,6 +23,9 @@ func listCommands() []command {
 	return []command{
 		{"serve", "Apply pending migrations and serve the API", runServe},
 		{"migrate", "Apply pending migrations", runMigrate},
+		{"create-org", "Create an organisation and its first administrator", runCreateOrg},
+		{"reset-password", "Set an account's password and end its sessions", runResetPassword},
+		{"issue-transfer-code", "Issue a code that moves an account to a new phone", runIssueTransferCode},
 	}
 }
 

@@ -2,23 +2,16 @@ package main
 
 import (
 	"context"
-	"crypto/rand"
 	"encoding/hex"
 	"encoding/json"
 	"errors"
 	"net/http"
-	"strings"
 	"time"
 
-	"golang.org/x/crypto/bcrypt"
-	"gorm.io/gorm"
-
-	"shiftmark/server/api"
+	"shiftmark/server/internal/account"
 	"shiftmark/server/internal/app"
 	"shiftmark/server/internal/clock/clocktest"
-	"shiftmark/server/internal/identifier"
-	"shiftmark/server/internal/model"
-	"shiftmark/server/internal/search"
+	"shiftmark/server/internal/operator"
 )
 
 type clockState struct {
@@ -31,7 +24,7 @@ type clockAdvance struct {
 
 type organisationRequest struct {
 	Name  string
-	Admin struct{ FullName, Email, EmployeeNo, Password string }
+	Admin account.Profile
 }
 
 type createdOrganisation struct {
@@ -87,23 +80,9 @@ func handleJSON[Input any](status int, handle func(context.Context, Input) (any,
 }
 
 func createOrganisation(ctx context.Context, instance *app.App, request organisationRequest) (createdOrganisation, error) {
-	passwordHash, err := bcrypt.GenerateFromPassword([]byte(request.Admin.Password), instance.BcryptCost)
-	if err != nil {
-		return createdOrganisation{}, err
-	}
-	organisation := model.Organisation{ID: identifier.NewID(), Name: request.Name, Code: identifier.NewCode(6), QRSecret: []byte(rand.Text())}
-	admin := model.User{
-		ID: identifier.NewID(), OrgID: organisation.ID, FullName: request.Admin.FullName, SortName: search.Fold(request.Admin.FullName),
-		Email: new(strings.ToLower(request.Admin.Email)), EmployeeNo: request.Admin.EmployeeNo, PasswordHash: new(string(passwordHash)),
-		Role: api.RoleAdmin, Status: api.UserStatusActive,
-	}
-	err = instance.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Create(&organisation).Error; err != nil {
-			return err
-		}
-		return tx.Create(&admin).Error
-	})
+	created, err := operator.NewService(instance.DB, instance.BcryptCost).CreateOrganisation(ctx, request.Name, request.Admin)
 	return createdOrganisation{
-		ID: organisation.ID, Code: organisation.Code, AdminID: admin.ID, QRSecret: hex.EncodeToString(organisation.QRSecret),
+		ID: created.Organisation.ID, Code: created.Organisation.Code, AdminID: created.Admin.ID,
+		QRSecret: hex.EncodeToString(created.Organisation.QRSecret),
 	}, err
 }

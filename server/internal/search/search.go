@@ -26,7 +26,7 @@ func Fold(text string) string {
 			return -1
 		}
 		return character
-	}, norm.NFKD.String(text))
+	}, norm.NFD.String(text))
 	return strings.Join(strings.Fields(baseLetters.Replace(cases.Fold().String(withoutMarks))), " ")
 }
 
