@@ -29,6 +29,8 @@ type Record struct {
 	IsMocked        bool
 	IsClockRollback bool
 	Signature       []byte
+	IsMocked        bool
+	IsClockRollback bool
 
 	ServerStatus      api.ServerStatus
 	Reason            *api.RecordReason
