@@ -29,8 +29,6 @@ type Record struct {
 	IsMocked        bool
 	IsClockRollback bool
 	Signature       []byte
-	IsMocked        bool
-	IsClockRollback bool
 
 	ServerStatus      api.ServerStatus
 	Reason            *api.RecordReason
