@@ -7,7 +7,6 @@ import (
 	"io"
 	"log/slog"
 	"net/http"
-	_ "time/tzdata" // Site time zones must not depend on the host's files.
 
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/clock"

@@ -11,6 +11,7 @@ import (
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/qrcode"
+	"shiftmark/server/internal/timezone"
 )
 
 // codeHorizon is how long a display keeps rotating without the server.
@@ -35,7 +36,7 @@ func loadCodes(db *gorm.DB, siteID string, now time.Time, fromWindow *int64) (ap
 	if err != nil {
 		return api.DisplayCodes{}, err
 	}
-	location, err := time.LoadLocation(site.TimeZone)
+	location, err := timezone.Load(site.TimeZone)
 	if err != nil {
 		return api.DisplayCodes{}, fmt.Errorf("load time zone of site %s: %w", siteID, err)
 	}
@@ -59,10 +60,10 @@ func loadCodes(db *gorm.DB, siteID string, now time.Time, fromWindow *int64) (ap
 // listUTCOffsets returns the offset at localNow and, if it differs at the end of codeHorizon, the change. No time
 // zone changes twice in a day.
 func listUTCOffsets(localNow time.Time) []api.UtcOffset {
-	_, currentOffsetSec := localNow.Zone()
+	currentOffsetSec := timezone.GetOffset(localNow)
 	offsets := []api.UtcOffset{{From: localNow.UTC(), Minutes: currentOffsetSec / 60}}
 	localEnd := localNow.Add(codeHorizon)
-	if _, endOffsetSec := localEnd.Zone(); endOffsetSec != currentOffsetSec {
+	if endOffsetSec := timezone.GetOffset(localEnd); endOffsetSec != currentOffsetSec {
 		changedAt, _ := localEnd.ZoneBounds()
 		offsets = append(offsets, api.UtcOffset{From: changedAt.UTC(), Minutes: endOffsetSec / 60})
 	}

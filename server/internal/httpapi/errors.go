@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"encoding/json"
 	"errors"
 	"net/http"
@@ -14,6 +13,9 @@ import (
 	"shiftmark/server/internal/database"
 )
 
+// statusClientClosedRequest is nginx's convention for a request that the client abandoned.
+const statusClientClosedRequest = 499
+
 // writeError answers with the API's one error shape. The text of an unexpected error goes to the log only.
 func writeError(c *gin.Context, err error) {
 	if c.Writer.Written() {
@@ -21,9 +23,14 @@ func writeError(c *gin.Context, err error) {
 		// The status has been sent. Only a broken connection tells the client that the body is incomplete.
 		panic(http.ErrAbortHandler)
 	}
+	if c.Request.Context().Err() != nil {
+		// The client has disconnected, which cancelled the query. That is no failure of the server.
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
 	detail := convertError(err).Detail
 	status := apperror.GetStatus(detail.Code)
-	if status >= http.StatusInternalServerError && c.Request.Context().Err() == nil {
+	if status >= http.StatusInternalServerError {
 		_ = c.Error(err)
 	}
 	// A response that failed before its first byte may have set these for other content.
@@ -43,7 +50,7 @@ func convertError(err error) *apperror.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(api.ErrorCodePayloadTooLarge, "the request body exceeds %d bytes", sizeError.Limit)
 	}
-	if database.IsTransient(err) || errors.Is(err, context.Canceled) {
+	if database.IsTransient(err) {
 		return apperror.NewUnavailable("the service is temporarily unavailable")
 	}
 	return apperror.New(api.ErrorCodeInternal, "internal error; X-Request-Id identifies it in the server's log")

@@ -11,6 +11,8 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
+
+	"shiftmark/server/internal/clock"
 )
 
 const (
@@ -28,7 +30,9 @@ func (m *middleware) observeRequest(c *gin.Context) {
 	c.Header(requestIDHeader, requestID)
 	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
-	c.Writer = &timestampingWriter{ResponseWriter: c.Writer, middleware: m}
+	writer := &timestampingWriter{ResponseWriter: c.Writer, clock: m.Clock}
+	writer.setServerTime()
+	c.Writer = writer
 
 	defer func() {
 		duration := time.Since(startTime)
@@ -71,14 +75,23 @@ func recoverPanic(c *gin.Context) {
 	c.Next()
 }
 
-// timestampingWriter sets X-Server-Time when the status is chosen. Phones correct their clock by it, so it must
-// not be older than the time that the handler took.
+// timestampingWriter refreshes X-Server-Time when the status is chosen. Phones correct their clock by it, so a slow
+// handler must not make it stale.
 type timestampingWriter struct {
 	gin.ResponseWriter
-	middleware *middleware
+	clock clock.Clock
 }
 
 func (w *timestampingWriter) WriteHeader(status int) {
-	w.Header().Set(serverTimeHeader, strconv.FormatInt(w.middleware.Clock.Now().UnixMilli(), 10))
+	w.setServerTime()
 	w.ResponseWriter.WriteHeader(status)
+}
+
+// Unwrap lets http.ResponseController reach the connection.
+func (w *timestampingWriter) Unwrap() http.ResponseWriter {
+	return w.ResponseWriter
+}
+
+func (w *timestampingWriter) setServerTime() {
+	w.Header().Set(serverTimeHeader, strconv.FormatInt(w.clock.Now().UnixMilli(), 10))
 }

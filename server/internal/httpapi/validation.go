@@ -69,7 +69,10 @@ func readParameters(c *gin.Context, input *openapi3filter.RequestValidationInput
 		return apperror.NewInvalid("query", "is not a URL-encoded query string")
 	}
 	for name, values := range query {
-		if slices.ContainsFunc(values, func(value string) bool { return !isStorableText(value) }) {
+		if len(values) > 1 {
+			return apperror.NewInvalid(name, "must be given once")
+		}
+		if !isStorableText(values[0]) {
 			return apperror.NewInvalid(name, invalidTextMessage)
 		}
 	}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"regexp"
 	"strings"
-	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -16,6 +15,7 @@ import (
 	"shiftmark/server/internal/event"
 	"shiftmark/server/internal/identifier"
 	"shiftmark/server/internal/model"
+	"shiftmark/server/internal/timezone"
 )
 
 const maxSiteCount = 500
@@ -116,10 +116,10 @@ func applyInput(site model.Site, input api.SiteInput) (model.Site, error) {
 }
 
 func isTimeZoneName(name string) bool {
-	if name == "Local" || !timeZonePattern.MatchString(name) {
+	if !timeZonePattern.MatchString(name) {
 		return false
 	}
-	_, err := time.LoadLocation(name)
+	_, err := timezone.Load(name)
 	return err == nil
 }
 

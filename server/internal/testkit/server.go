@@ -18,9 +18,6 @@ import (
 	"shiftmark/server/internal/job"
 )
 
-// WaitTimeout bounds the wait for something that must happen. Only a failing test reaches it.
-const WaitTimeout = 30 * time.Second
-
 // StartTime is the time at which a server's clock is stopped initially, a Wednesday.
 var StartTime = time.Date(2027, time.January, 13, 8, 0, 0, 0, time.UTC)
 
