@@ -27,7 +27,11 @@ function DisplayContent({ onUnlock }) {
   if (code) return <CodeBoard codes={codes} code={code} now={now} isConnected={isConnected} />;
   if (isLoading) {
     return (
-      <ActivityIndicator size="large" accessibilityLabel={t('common:loading')} style={styles.fill} />
+      <ActivityIndicator
+        size="large"
+        accessibilityLabel={t('common:loading')}
+        style={styles.fill}
+      />
     );
   }
   if (isRevoked) {
