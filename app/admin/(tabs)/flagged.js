@@ -1,0 +1,1 @@
+export { FlaggedScreen as default } from '../../../screens/admin/FlaggedScreen';

@@ -1,0 +1,74 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionRow, ListGroup, ListRow } from '..';
+import { useFormat } from '../../hooks/format';
+import { findShift } from '../../utils/recordDays';
+import { getShiftProblem } from '../../utils/recordStatus';
+import { RecordRow } from '../records';
+
+/** Returns the route parameters of the correction that `day` needs, or null. */
+function getCorrectionParams(day) {
+  if (day.shifts.some(getShiftProblem)) return { date: day.date };
+  const rejectedRecord = day.records.findLast(
+    (record) => record.serverStatus === 'rejected' && !record.isVoided,
+  );
+  // A rejected scan beside a shift was repeated successfully, and needs nothing.
+  if (!rejectedRecord || day.shifts.length > 0) return null;
+  return { date: day.date, recordId: rejectedRecord.id };
+}
+
+/**
+ * One day of `buildRecordDays`, newest record first, with the way to correct it. An administrator
+ * passes the `userId` of the person whose day it is. `openRequest` is the day's open Correction.
+ */
+export function DayRecords({ day, userId, openRequest, isLocked = false, hasTotal = true }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDate, formatDuration } = useFormat();
+  const correctionParams = isLocked || openRequest ? null : getCorrectionParams(day);
+
+  const openCorrectionForm = () =>
+    router.push({
+      pathname: '/corrections/new',
+      params: { ...correctionParams, ...(userId && { userId }) },
+    });
+
+  return (
+    <ListGroup
+      title={formatDate(day.date, 'weekdayDay')}
+      value={hasTotal ? formatDuration(day.workedMinutes) : undefined}
+      footnote={
+        day.pendingMinutes > 0
+          ? t('history:day.pending', { duration: formatDuration(day.pendingMinutes) })
+          : undefined
+      }
+    >
+      {[...day.records].reverse().map((record) => (
+        <RecordRow
+          key={record.id}
+          record={record}
+          shift={findShift([day], record.id)}
+          onPress={() => router.push(`/records/${record.id}`)}
+        />
+      ))}
+      {openRequest && (
+        <ListRow
+          icon="hourglass-outline"
+          tone="warning"
+          title={t('history:day.correctionRequested')}
+          subtitle={t('history:day.awaitingAnswer')}
+          onPress={() => router.push(`/corrections/${openRequest.id}`)}
+        />
+      )}
+      {correctionParams && (
+        <ActionRow
+          icon="create-outline"
+          title={userId ? t('history:day.correctDay') : t('history:day.askForCorrection')}
+          hasChevron
+          onPress={openCorrectionForm}
+        />
+      )}
+    </ListGroup>
+  );
+}

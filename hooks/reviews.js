@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from './feedback';
+import { useApiForm } from './form';
+import { usePagedQuery } from './pagedQuery';
+import { useLocalRecord } from './records';
+import { useRuntime } from './runtime';
+
+export function useReviews() {
+  return usePagedQuery({ queryKey: ['reviews'], operation: 'listReviews' });
+}
+
+/** Any record that the user may read. Their own shows from the phone at once, sent or not. */
+export function useRecord(id) {
+  const { api } = useRuntime();
+  const localRecord = useLocalRecord(id);
+  const isOnServer =
+    !localRecord || (localRecord.localState === 'sent' && !localRecord.isLocalOnly);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['records', id],
+    queryFn: ({ signal }) => api.call('getRecord', { params: { id }, signal }),
+    enabled: isOnServer,
+  });
+  return {
+    data: data ? { ...data, localState: 'sent' } : localRecord,
+    error,
+    refetch: isOnServer ? refetch : undefined,
+    isOnServer,
+  };
+}
+
+/**
+ * The form of an administrator's answer. `form.decide(decision)` submits it with the note through
+ * `onSubmit({ decision, note })`, and `form.pendingDecision` is the answer being sent.
+ */
+export function useDecisionForm({ onSubmit, successMessages }) {
+  const { t } = useTranslation();
+  const { queryClient } = useRuntime();
+  const showSnackbar = useSnackbar();
+
+  async function sendDecision({ decision, note }) {
+    try {
+      await onSubmit({ decision, note: note.trim() || undefined });
+    } catch (error) {
+      // The reload removes the form, so the explanation goes to the snackbar.
+      if (error.code === 'already_decided') {
+        showSnackbar(t('flagged:answeredFirst'));
+        queryClient.invalidateQueries();
+      }
+      throw error;
+    }
+  }
+
+  const form = useApiForm({
+    defaultValues: { decision: null, note: '' },
+    onSubmit: sendDecision,
+    onSuccess: (_, { decision }) => showSnackbar(successMessages[decision]),
+  });
+
+  function decide(decision) {
+    if (form.isSubmitting) return;
+    form.setValue('decision', decision);
+    form.submit();
+  }
+
+  return { ...form, decide, pendingDecision: form.isSubmitting && form.getValues('decision') };
+}

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useRecords } from './records';
+import { useRuntime, useSession } from './runtime';
+
+export function useTimesheet(userId, { from, to, siteId }) {
+  const { api } = useRuntime();
+  const query = { from, to, siteId };
+  return useQuery({
+    queryKey: ['timesheets', userId, query],
+    queryFn: ({ signal }) => api.call('getTimesheet', { params: { id: userId }, query, signal }),
+    enabled: Boolean(userId),
+  });
+}
+
+/** Returns the API's TimesheetDay for a day of `buildRecordDays`. */
+function toTimesheetDay(day, serverDays) {
+  const shifts = day.shifts.map(({ entry, exit }) => ({
+    entryAt: entry?.scannedAt,
+    exitAt: exit?.scannedAt,
+  }));
+  const overtimeMinutes = serverDays?.find(({ date }) => date === day.date)?.overtimeMinutes ?? 0;
+  return { date: day.date, summary: { ...day, shifts }, overtimeMinutes };
+}
+
+/**
+ * The user's own timesheet. Worked and pending time come from the same records as History, so they
+ * include unsent scans and show offline. Only the server computes overtime.
+ */
+export function useOwnTimesheet(range) {
+  const userId = useSession((session) => session.me?.id);
+  const { days, workedMinutes, pendingMinutes, isComplete, error, refresh } = useRecords(range);
+  const serverQuery = useTimesheet(userId, range);
+  const serverTimesheet = serverQuery.data;
+
+  return {
+    days: days
+      .filter((day) => day.shifts.length > 0)
+      .map((day) => toTimesheetDay(day, serverTimesheet?.days)),
+    totals: {
+      workedMinutes,
+      pendingMinutes,
+      overtimeMinutes: serverTimesheet?.totals.overtimeMinutes,
+    },
+    isComplete,
+    isOvertimeUnavailable: !serverTimesheet && serverQuery.isError,
+    error: error ?? serverQuery.error,
+    refresh: () => Promise.all([refresh(), serverQuery.refetch()]),
+  };
+}

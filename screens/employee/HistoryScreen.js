@@ -1,0 +1,115 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionRow,
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  ListGroup,
+  ListSkeleton,
+  PeriodPicker,
+  RefreshErrorBanner,
+  Screen,
+  usePeriodRange,
+  VirtualList,
+} from '../../components';
+import { DayRecords } from '../../components/time/DayRecords';
+import { useOpenRequests } from '../../hooks/corrections';
+import { useRecords } from '../../hooks/records';
+import { useFilters, useIsOnline, useRuntime, useSession, useToday } from '../../hooks/runtime';
+import { addDaysToDate } from '../../utils/period';
+
+function EmptyPeriod({ unit, isCurrent, onAddTime }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={isCurrent ? 'qr-code-outline' : 'calendar-clear-outline'}
+      title={isCurrent ? t('history:empty.current.title') : t(`history:empty.past.${unit}`)}
+      message={isCurrent ? t('history:empty.current.message') : t('history:empty.past.message')}
+    >
+      <Button variant="text" size="small" title={t('history:addMissingTime')} onPress={onAddTime} />
+    </EmptyState>
+  );
+}
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { filters } = useRuntime();
+  const me = useSession((session) => session.me);
+  const isOnline = useIsOnline();
+  const today = useToday();
+  const period = useFilters((state) => state.history);
+  const range = usePeriodRange(period);
+  const { days, isComplete, error, refresh } = useRecords(range);
+  const openRequests = useOpenRequests(me?.id).data;
+  const isCurrent = range.to >= today;
+  const hasDays = days.length > 0;
+
+  // A forgotten day is noticed afterwards, so the form starts on the last day that has ended.
+  const addMissingTime = () =>
+    router.push({
+      pathname: '/corrections/new',
+      params: { date: isCurrent ? addDaysToDate(today, -1) : range.from },
+    });
+
+  function renderNotice() {
+    if (!isComplete) {
+      return error && hasDays && <Banner tone="warning" message={t('history:notLoaded')} />;
+    }
+    return (error || !isOnline) && <RefreshErrorBanner error={error} onRetry={refresh} />;
+  }
+
+  function renderPlaceholder() {
+    if (isComplete) {
+      return <EmptyPeriod unit={period.unit} isCurrent={isCurrent} onAddTime={addMissingTime} />;
+    }
+    return error ? <ErrorState error={error} onRetry={refresh} /> : <ListSkeleton />;
+  }
+
+  return (
+    <Screen
+      title={t('common:tab.history')}
+      isScrollable={false}
+      action={
+        <IconButton
+          icon="file-tray-outline"
+          label={t('corrections:myRequests')}
+          onPress={() => router.push('/corrections')}
+        />
+      }
+      toolbar={
+        <PeriodPicker period={period} onChange={(next) => filters.setPeriod('history', next)} />
+      }
+    >
+      <VirtualList
+        key={`${range.from}/${range.to}`}
+        isGrouped={false}
+        items={[...days].reverse()}
+        keyExtractor={(day) => day.date}
+        initialNumToRender={7}
+        renderItem={(day) => (
+          <DayRecords
+            day={day}
+            hasTotal={isComplete}
+            isLocked={day.date <= me?.lockedThrough}
+            openRequest={openRequests?.find(({ workDate }) => workDate === day.date)}
+          />
+        )}
+        header={renderNotice()}
+        empty={renderPlaceholder()}
+        footer={
+          hasDays && (
+            <ListGroup>
+              <ActionRow icon="add" title={t('history:addMissingTime')} onPress={addMissingTime} />
+            </ListGroup>
+          )
+        }
+        onRefresh={refresh}
+      />
+    </Screen>
+  );
+}
