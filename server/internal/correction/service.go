@@ -1,0 +1,139 @@
+// Package correction implements requests to change a person's time, and administrators' decisions and direct changes.
+package correction
+
+import (
+	"context"
+	"errors"
+	"reflect"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"shiftmark/server/api"
+	"shiftmark/server/internal/apperror"
+	"shiftmark/server/internal/audit"
+	"shiftmark/server/internal/auth"
+	"shiftmark/server/internal/clock"
+	"shiftmark/server/internal/database"
+	"shiftmark/server/internal/event"
+	"shiftmark/server/internal/ledger"
+	"shiftmark/server/internal/model"
+	"shiftmark/server/internal/paging"
+	"shiftmark/server/internal/record"
+)
+
+const maxOpenRequestCount = 50
+
+// Service implements the operations on corrections.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
+	return &Service{db: db, clock: timeSource}
+}
+
+// Preview returns the days that changes would alter, before and after.
+func (s *Service) Preview(ctx context.Context, principal auth.Principal, userID *string, changes []api.Change) (api.CorrectionPreview, error) {
+	db := s.db.WithContext(ctx)
+	subjectID, err := auth.ResolveUserID(db, principal, userID)
+	if err != nil {
+		return api.CorrectionPreview{}, err
+	}
+	result, err := s.newEditor(principal, subjectID, nil).simulateChanges(db, changes)
+	return api.CorrectionPreview{Days: result.days}, err
+}
+
+// Request stores a request about the caller's own time, if its changes can be applied now.
+func (s *Service) Request(ctx context.Context, principal auth.Principal, request api.CorrectionRequest) (api.Correction, error) {
+	return s.createOnce(ctx, principal, principal.UserID, request, func(tx *gorm.DB, row *model.Correction) error {
+		if err := checkOpenRequestCount(tx, principal.UserID); err != nil {
+			return err
+		}
+		result, err := s.newEditor(principal, principal.UserID, nil).simulateChanges(tx, request.Changes)
+		if err != nil {
+			return err
+		}
+		row.Status, row.Changes, row.WorkDate = api.CorrectionStatusOpen, result.summaries, result.workDate
+		return event.PublishToAdmins(tx, principal.OrgID, api.EventTypeTimeChanged)
+	})
+}
+
+// Apply changes a person's time without a request.
+func (s *Service) Apply(ctx context.Context, admin auth.Principal, userID string, request api.CorrectionRequest) (api.Correction, error) {
+	if _, err := auth.FindAccessibleUser(s.db.WithContext(ctx), admin, userID); err != nil {
+		return api.Correction{}, err
+	}
+	return s.createOnce(ctx, admin, userID, request, func(tx *gorm.DB, row *model.Correction) error {
+		if err := record.LockTimeForAdmin(tx, admin, userID); err != nil {
+			return err
+		}
+		result, err := s.newEditor(admin, userID, &row.Reason).applyChanges(tx, request.Changes)
+		if err != nil {
+			return err
+		}
+		row.Status, row.Changes, row.WorkDate = api.CorrectionStatusApproved, result.summaries, result.workDate
+		row.IsDirect, row.DecidedBy, row.DecidedAt = true, &admin.UserID, &row.CreatedAt
+		entry := audit.NewEntry(admin, api.AuditActionCorrectionApplied)
+		entry.SubjectID, entry.Note = userID, &row.Reason
+		return record.ReportChange(tx, entry, result.recordsBefore, result.recordsAfter)
+	})
+}
+
+// createOnce stores the correction that complete fills in, or returns the stored one if request is a retry.
+func (s *Service) createOnce(ctx context.Context, principal auth.Principal, userID string, request api.CorrectionRequest,
+	complete func(*gorm.DB, *model.Correction) error,
+) (api.Correction, error) {
+	row := model.Correction{
+		ID: request.ID, OrgID: principal.OrgID, UserID: userID, Reason: strings.TrimSpace(request.Reason), CreatedAt: s.clock.Now(),
+	}
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := ledger.LockUser(tx, userID); err != nil {
+			return err
+		}
+		var stored model.Correction
+		err := tx.Where("id = ? AND user_id = ?", request.ID, userID).Take(&stored).Error
+		if err == nil && !reflect.DeepEqual(listChanges(stored), request.Changes) {
+			return newIDConflictError(request.ID)
+		}
+		if !errors.Is(err, gorm.ErrRecordNotFound) {
+			return err
+		}
+		if err := complete(tx, &row); err != nil {
+			return err
+		}
+		return tx.Create(&row).Error
+	})
+	if database.IsUniqueViolation(err, "corrections_pkey") {
+		return api.Correction{}, newIDConflictError(request.ID)
+	}
+	if err != nil {
+		return api.Correction{}, err
+	}
+	return s.Get(ctx, principal, request.ID)
+}
+
+func (s *Service) newEditor(actor auth.Principal, userID string, note *string) editor {
+	return editor{orgID: actor.OrgID, userID: userID, approval: record.Approval{AdminID: actor.UserID, DecidedAt: s.clock.Now(), Note: note}}
+}
+
+func checkOpenRequestCount(tx *gorm.DB, userID string) error {
+	var openCount int64
+	if err := tx.Model(&model.Correction{}).Where("user_id = ? AND status = 'open'", userID).Count(&openCount).Error; err != nil {
+		return err
+	}
+	if openCount >= maxOpenRequestCount {
+		return apperror.New(api.ErrorCodeLimitReached, "a person can have at most %d open requests", maxOpenRequestCount)
+	}
+	return nil
+}
+
+func listChanges(row model.Correction) []api.Change {
+	return paging.MapRows(row.Changes, func(summary api.ChangeSummary) api.Change { return summary.Change })
+}
+
+func newIDConflictError(id string) error {
+	return apperror.New(api.ErrorCodeRecordConflict, "correction %s is stored with other changes or for another user", id).WithField("id")
+}
