@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits for the button to be on the screen and enabled, then presses it. */
 export async function pressButton(name) {
@@ -16,4 +16,22 @@ export async function fillFields(valuesByLabel) {
 export async function pickDateTime(value) {
   await fillFields({ 'Picker value': value });
   await pressButton('Confirm picker');
+}
+
+export async function signIn({ email, password }) {
+  await pressButton('Sign in');
+  await fillFields({ 'Work e-mail': email, Password: password });
+  await pressButton('Sign in');
+}
+
+/** Shows `codeText` to the camera as soon as the Scan screen has started it. */
+export async function feedCode({ camera }, codeText) {
+  await waitFor(() => expect(camera.isScanning()).toBe(true));
+  await act(async () => camera.feedCode(codeText));
+}
+
+/** From Home, opens Scan and scans `codeText`. */
+export async function scanCode(phone, codeText) {
+  await pressButton('Scan');
+  await feedCode(phone, codeText);
 }
