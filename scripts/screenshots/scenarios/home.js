@@ -1,0 +1,37 @@
+import { scanCode } from './scan.js';
+
+const UNAUTHENTICATED = { error: { code: 'unauthenticated', message: 'expired by the scenario' } };
+
+const home = (name, as, options) => ({ name, as, path: '/home', ...options });
+
+export default [
+  home('home', 'employee'),
+  home('home-empty', 'newEmployee'),
+  home('home-out', 'nightWorker'),
+  home('home-missing-exit', 'missingExit'),
+  home('home-pending', 'flagged'),
+  home('home-administrator', 'admin'),
+  home('home-loading', 'employee', { before: ({ api }) => api.hold('GET /records') }),
+  home('home-error', 'employee', { before: ({ api }) => api.fail('GET /records') }),
+  home('home-offline', 'employee', { run: ({ phone }) => phone.connectivity.setOnline(false) }),
+  home('home-long-text', 'longName', {
+    before: ({ api }) =>
+      api.replace('GET /records', ({ items }) => ({
+        items: items.map((record) => ({
+          ...record,
+          siteName: 'Regional Distribution Centre Berlin-Brandenburg, Loading Dock 14',
+        })),
+      })),
+  }),
+  home('home-waiting', 'employee', {
+    async run(context) {
+      await context.phone.connectivity.setOnline(false);
+      await scanCode(context);
+      await context.page.getByRole('button', { name: 'Done' }).click();
+    },
+  }),
+  home('home-session-expired', 'employee', {
+    before: ({ api }) => api.replace('GET /sites', UNAUTHENTICATED, { status: 401 }),
+    run: ({ page }) => page.getByRole('button', { name: 'Later' }).click(),
+  }),
+];
