@@ -55,6 +55,8 @@ CREATE INDEX users_by_name ON users (org_id, sort_name, id);
 CREATE INDEX users_by_employee_no ON users (org_id, employee_no);
 CREATE INDEX users_by_status ON users (org_id, status, created_at, id);
 CREATE INDEX users_admins ON users (org_id, sort_name, id) WHERE role = 'admin';
+CREATE INDEX users_inactive ON users (org_id, sort_name, id)
+    WHERE status IN ('disabled', 'rejected', 'deleted') AND purged_at IS NULL;
 CREATE INDEX users_requesting_deletion ON users (org_id, sort_name, id) WHERE deletion_requested_at IS NOT NULL;
 CREATE INDEX users_search ON users USING gin ((sort_name || ' ' || coalesce(email, '') || ' ' || lower(employee_no)) gin_trgm_ops);
 
