@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@noble',
+  'yaml',
   '@scure',
 ];
 
