@@ -10,18 +10,17 @@ import (
 	"shiftmark/server/api"
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/clock"
+	"shiftmark/server/internal/record"
 	"shiftmark/server/internal/timesheet"
 )
 
-// The condition on records is that of the index records_awaiting_review.
 const selectAttentionCounts = `
 	SELECT
 		(SELECT count(*) FROM users WHERE org_id = @orgID AND status = 'active') AS active_count,
 		(SELECT count(*) FROM users WHERE org_id = @orgID AND status = 'pending') AS approval_count,
 		(SELECT count(*) FROM users WHERE org_id = @orgID AND deletion_requested_at IS NOT NULL) AS deletion_request_count,
 		(SELECT count(*) FROM corrections WHERE org_id = @orgID AND status = 'open') AS correction_count,
-		(SELECT count(*) FROM records WHERE org_id = @orgID AND voided_at IS NULL
-			AND (is_long_shift OR (server_status <> 'accepted' AND reviewed_at IS NULL))) AS review_count`
+		(SELECT count(*) FROM records WHERE org_id = @orgID AND ` + record.AwaitingReviewCondition + `) AS review_count`
 
 const selectSites = `
 	SELECT sites.id, sites.name, count(displays.id) AS display_count, min(displays.last_contact_at) AS last_contact_at

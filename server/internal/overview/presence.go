@@ -8,6 +8,7 @@ import (
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/site"
+	"shiftmark/server/internal/timezone"
 )
 
 type presenceKey struct {
@@ -57,6 +58,6 @@ func toPresence(row presenceRow) api.Presence {
 	return api.Presence{
 		Person:    api.PersonReference{ID: row.Key.UserID, FullName: row.FullName, EmployeeNo: row.EmployeeNo},
 		SiteName:  row.SiteName,
-		EnteredAt: row.EntryAt.In(time.FixedZone("", row.EntryOffsetSec)),
+		EnteredAt: timezone.ApplyOffset(row.EntryAt, row.EntryOffsetSec),
 	}
 }

@@ -12,6 +12,7 @@ import (
 	"shiftmark/server/internal/database"
 	"shiftmark/server/internal/identifier"
 	"shiftmark/server/internal/model"
+	"shiftmark/server/internal/organisation"
 	"shiftmark/server/internal/rosterfile"
 	"shiftmark/server/internal/search"
 )
@@ -34,7 +35,7 @@ func (s *Service) Import(ctx context.Context, principal auth.Principal, content 
 	}
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// Concurrent imports run in sequence, so that each reports what it changed.
-		if err := tx.Exec("SELECT FROM organisations WHERE id = ? FOR NO KEY UPDATE", principal.OrgID).Error; err != nil {
+		if _, err := organisation.Lock(tx, principal.OrgID); err != nil {
 			return err
 		}
 		if result, err = classifyRows(tx, principal.OrgID, rows); err != nil || result.AddedCount+result.UpdatedCount == 0 {
