@@ -82,7 +82,9 @@ func handleJSON[Input any](status int, handle func(context.Context, Input) (any,
 func createOrganisation(ctx context.Context, instance *app.App, request organisationRequest) (createdOrganisation, error) {
 	created, err := operator.NewService(instance.DB, instance.BcryptCost).CreateOrganisation(ctx, request.Name, request.Admin)
 	return createdOrganisation{
-		ID: created.Organisation.ID, Code: created.Organisation.Code, AdminID: created.Admin.ID,
+		ID:       created.Organisation.ID,
+		Code:     created.Organisation.Code,
+		AdminID:  created.Admin.ID,
 		QRSecret: hex.EncodeToString(created.Organisation.QRSecret),
 	}, err
 }

@@ -3,7 +3,6 @@ package display
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -18,6 +17,7 @@ import (
 	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/site"
+	"shiftmark/server/internal/textinput"
 )
 
 // Service starts, lists and revokes displays, and computes their codes.
@@ -45,11 +45,12 @@ func NewService(db *gorm.DB, timeSource clock.Clock, authService *auth.Service) 
 
 // Start exchanges principal's session for a display token, so that no administrator stays signed in on a wall.
 func (s *Service) Start(ctx context.Context, principal auth.Principal, siteID string, request api.DisplayRequest) (api.DisplaySession, error) {
-	now := s.clock.Now()
-	display := model.Display{ID: identifier.NewID(), SiteID: siteID, Name: strings.TrimSpace(request.Name), CreatedAt: now, LastContactAt: now}
-	if display.Name == "" {
-		return api.DisplaySession{}, apperror.NewInvalid("name", "must not be blank")
+	name, err := textinput.ParseLine("name", request.Name)
+	if err != nil {
+		return api.DisplaySession{}, err
 	}
+	now := s.clock.Now()
+	display := model.Display{ID: identifier.NewID(), SiteID: siteID, Name: name, CreatedAt: now, LastContactAt: now}
 	token, err := s.authService.IssueDisplayToken(display.ID)
 	if err != nil {
 		return api.DisplaySession{}, err

@@ -3,10 +3,8 @@ package site
 import (
 	"context"
 	"regexp"
-	"strings"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
@@ -15,16 +13,15 @@ import (
 	"shiftmark/server/internal/event"
 	"shiftmark/server/internal/identifier"
 	"shiftmark/server/internal/model"
+	"shiftmark/server/internal/organisation"
+	"shiftmark/server/internal/textinput"
 	"shiftmark/server/internal/timezone"
 )
 
 const maxSiteCount = 500
 
-var (
-	nonKeyUpdateLock = clause.Locking{Strength: "NO KEY UPDATE"}
-	// timeZonePattern excludes files of the host's zoneinfo directory that are not IANA names, such as "localtime".
-	timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
-)
+// timeZonePattern excludes files of the host's zoneinfo directory that are not IANA names, such as "localtime".
+var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 // Create adds a site to principal's organisation.
 func (s *Service) Create(ctx context.Context, principal auth.Principal, input api.SiteInput) (api.Site, error) {
@@ -89,7 +86,7 @@ func (s *Service) Delete(ctx context.Context, principal auth.Principal, siteID s
 
 // checkSiteLimit locks the organisation, so that concurrent requests cannot pass the limit together.
 func checkSiteLimit(tx *gorm.DB, orgID string) error {
-	if err := tx.Clauses(nonKeyUpdateLock).Select("id").Take(&model.Organisation{}, "id = ?", orgID).Error; err != nil {
+	if _, err := organisation.Lock(tx, orgID); err != nil {
 		return err
 	}
 	var siteCount int64
@@ -103,15 +100,15 @@ func checkSiteLimit(tx *gorm.DB, orgID string) error {
 }
 
 func applyInput(site model.Site, input api.SiteInput) (model.Site, error) {
-	site.Name = strings.TrimSpace(input.Name)
-	if site.Name == "" {
-		return site, apperror.NewInvalid("name", "must not be blank")
+	name, err := textinput.ParseLine("name", input.Name)
+	if err != nil {
+		return site, err
 	}
 	if !isTimeZoneName(input.TimeZone) {
 		return site, apperror.NewInvalid("timeZone", "must be an IANA time zone name, such as Europe/Berlin")
 	}
-	site.Lat, site.Lng, site.RadiusM = input.Lat, input.Lng, input.RadiusM
-	site.RotationSec, site.TimeZone = input.RotationSec, input.TimeZone
+	site.Name, site.Lat, site.Lng = name, input.Lat, input.Lng
+	site.RadiusM, site.RotationSec, site.TimeZone = input.RadiusM, input.RotationSec, input.TimeZone
 	return site, nil
 }
 

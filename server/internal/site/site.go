@@ -6,6 +6,7 @@ import (
 	"context"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
@@ -65,7 +66,7 @@ func Find(db *gorm.DB, orgID, siteID string) (model.Site, error) {
 
 // FindAndLock is Find with a row lock until tx ends. The lock does not block scans, which only reference the row.
 func FindAndLock(tx *gorm.DB, orgID, siteID string) (model.Site, error) {
-	return Find(tx.Clauses(nonKeyUpdateLock), orgID, siteID)
+	return Find(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), orgID, siteID)
 }
 
 func selectExisting(db *gorm.DB, orgID string) *gorm.DB {
