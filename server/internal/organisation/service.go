@@ -59,7 +59,7 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, input ap
 			return err
 		}
 		if before.MaxShiftHours != after.MaxShiftHours {
-			if err := rederiveShifts(tx, row.ID); err != nil {
+			if err := ledger.ApplyMaxShiftHours(tx, row.ID); err != nil {
 				return err
 			}
 		}
@@ -101,13 +101,6 @@ func saveValues(tx *gorm.DB, orgID string, values auditedValues) error {
 		"daily_overtime_minutes":  values.DailyOvertimeMinutes,
 		"retention_months":        values.RetentionMonths,
 	}).Error
-}
-
-func rederiveShifts(tx *gorm.DB, orgID string) error {
-	if err := ledger.LockAllUsers(tx, orgID); err != nil {
-		return err
-	}
-	return ledger.ApplyMaxShiftHours(tx, orgID)
 }
 
 func convertOrganisation(row model.Organisation) api.Organisation {

@@ -98,3 +98,36 @@ func CountOutcomes(requestCount int, send func(index int) *Response) map[string]
 	}
 	return countsByOutcome
 }
+
+// ListAuditEntries returns the first page of the audit log, newest first.
+func (c *Client) ListAuditEntries() []api.AuditEntry {
+	c.server.t.Helper()
+	return Decode[api.AuditPage](c.Get("/audit"), http.StatusOK).Items
+}
+
+// DeleteAccount has user ask for deletion and the calling administrator complete it.
+func (c *Client) DeleteAccount(user *User) api.PersonDetail {
+	c.server.t.Helper()
+	user.Post("/me/deletion-request", nil).RequireStatus(http.StatusOK)
+	response := c.Post("/people/"+user.ID+"/deletion", api.DeletionDecision{Decision: api.DecisionAccept})
+	return Decode[api.PersonDetail](response, http.StatusOK)
+}
+
+// WithStatus is an edit that sets a user's status.
+func WithStatus(status api.UserStatus) func(*model.User) {
+	return func(user *model.User) { user.Status = status }
+}
+
+// WithName is an edit that sets a user's full name.
+func WithName(fullName string) func(*model.User) {
+	return func(user *model.User) { user.FullName = fullName }
+}
+
+// InsertOpenCorrection stores an undecided correction request of user.
+func (s *Server) InsertOpenCorrection(user *User) {
+	s.t.Helper()
+	s.Insert(&model.Correction{
+		ID: uuid.NewString(), OrgID: user.OrgID, UserID: user.ID, Status: api.CorrectionStatusOpen,
+		WorkDate: StartTime, Changes: []api.ChangeSummary{}, Reason: "Forgot to scan",
+	})
+}
