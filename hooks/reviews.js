@@ -15,8 +15,7 @@ export function useReviews() {
 export function useRecord(id) {
   const { api } = useRuntime();
   const localRecord = useLocalRecord(id);
-  const isOnServer =
-    !localRecord || (localRecord.localState === 'sent' && !localRecord.isLocalOnly);
+  const isOnServer = !localRecord?.isLocalOnly;
   const { data, error, refetch } = useQuery({
     queryKey: ['records', id],
     queryFn: ({ signal }) => api.call('getRecord', { params: { id }, signal }),

@@ -1,25 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, ListSkeleton, Screen } from '../../components';
+import { EmptyState, ErrorState, ListSkeleton, Screen } from '../../components';
 import { CorrectionForm } from '../../components/corrections/CorrectionForm';
 import { useCorrectionSituation } from '../../hooks/corrections';
 import { useLocalRecord } from '../../hooks/records';
 import { useToday } from '../../hooks/runtime';
 
-export function NewCorrectionScreen() {
+function FormLoader({ kind, type, ...subject }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { userId, date = today, recordId, requestId, kind, type } = useLocalSearchParams();
-  const localRecord = useLocalRecord(recordId);
-  const { data, error, refetch } = useCorrectionSituation({
-    userId,
-    date,
-    recordId,
-    requestId,
-    // The server cannot return a record that it refused to store.
-    record: localRecord?.isLocalOnly ? localRecord : undefined,
-  });
+  const { data, error, refetch } = useCorrectionSituation(subject);
 
   if (data) return <CorrectionForm situation={data} preferred={{ kind, type }} />;
   return (
@@ -27,4 +17,27 @@ export function NewCorrectionScreen() {
       {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
     </Screen>
   );
+}
+
+export function NewCorrectionScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const params = useLocalSearchParams();
+  const localRecord = useLocalRecord(params.recordId);
+
+  if (localRecord && !localRecord.serverStatus) {
+    return (
+      <Screen title={t('corrections:title')}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title={t('corrections:unsent.title')}
+          message={t('corrections:unsent.message')}
+        />
+      </Screen>
+    );
+  }
+  // The server cannot return a record that it refused to store.
+  const record = localRecord?.isLocalOnly ? localRecord : undefined;
+  return <FormLoader date={today} {...params} record={record} />;
 }

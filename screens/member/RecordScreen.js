@@ -46,8 +46,7 @@ function RecordHeading({ record }) {
 }
 
 function getNoticeName(record) {
-  if (record.isLocalOnly) return 'refused';
-  if (!record.serverStatus) return 'queued';
+  if (record.isLocalOnly) return record.serverStatus ? 'refused' : 'queued';
   if (record.isVoided) return 'voided';
   return record.isManual ? 'manual' : null;
 }
