@@ -1,9 +1,19 @@
 import { HOUR_MS, roundToMinutes } from './duration.js';
 import { getScanTime, sumDurationMs } from './timesheet.js';
-import { getLocalTime } from './timestamp.js';
+import { getLocalDate, getLocalTime } from './timestamp.js';
 
 const DAYTIME_START_HOUR = 6;
 const MINIMUM_SPAN_HOURS = 12;
+
+/**
+ * Returns the latest of the ascending `shifts` if it is running or ended `today`. For a night shift,
+ * which belongs to the date of its entry, that keeps its hours in view after midnight.
+ */
+export function findCurrentShift(shifts, today) {
+  const shift = shifts[shifts.length - 1];
+  const hasEndedToday = shift?.exit && getLocalDate(shift.exit.scannedAt) >= today;
+  return shift?.state === 'open' || hasEndedToday ? shift : undefined;
+}
 
 /** Returns `shifts` with the open one counted as if its exit were scanned at `now`. */
 export function includeRunningTime(shifts, { now, maxShiftHours }) {

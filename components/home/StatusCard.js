@@ -5,7 +5,6 @@ import { Badge, Card, DurationFigure, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
 import { useNow, useSession } from '../../hooks/runtime';
-import { getLocalDate } from '../../utils/timestamp';
 import { includeRunningTime, sumMinutes } from '../../utils/workday';
 import { Timeline } from './Timeline';
 
@@ -38,37 +37,33 @@ function RunningTotal({ shifts, caption }) {
   );
 }
 
-function StatusBadge({ openShift, lastExit, today }) {
+function StatusBadge({ shift, isOvernight }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  if (openShift) {
-    const time = formatTime(openShift.entry.scannedAt);
-    const label =
-      openShift.date < today
-        ? t('home:status.inSinceYesterday', { time })
-        : t('home:status.in', { time });
-    return <Badge tone="success" icon="ellipse" label={label} />;
-  }
-  const hasLeftToday = lastExit && getLocalDate(lastExit.scannedAt) === today;
-  const label = hasLeftToday
-    ? t('home:status.outSince', { time: formatTime(lastExit.scannedAt) })
-    : t('home:status.out');
-  return <Badge icon="ellipse-outline" label={label} />;
+  if (!shift) return <Badge icon="ellipse-outline" label={t('home:status.out')} />;
+
+  const time = formatTime((shift.exit ?? shift.entry).scannedAt);
+  if (shift.exit)
+    return <Badge icon="ellipse-outline" label={t('home:status.outSince', { time })} />;
+  const label = isOvernight
+    ? t('home:status.inSinceYesterday', { time })
+    : t('home:status.in', { time });
+  return <Badge tone="success" icon="ellipse" label={label} />;
 }
 
-/** `shifts` are those of the current workday; `lastExit` ends the latest shift, if it has ended. */
-export function StatusCard({ shifts, openShift, lastExit, today }) {
+/** `shifts` are those of one work date. `currentShift` is the one that is running or ended today. */
+export function StatusCard({ shifts, currentShift, isOvernight }) {
   const { t } = useTranslation();
-  const isOvernight = openShift && openShift.date < today;
+  const siteName = currentShift?.state === 'open' && currentShift.entry.siteName;
   return (
     <Card>
       <View style={styles.row}>
-        <StatusBadge openShift={openShift} lastExit={lastExit} today={today} />
-        {openShift?.entry.siteName ? (
+        <StatusBadge shift={currentShift} isOvernight={isOvernight} />
+        {siteName && (
           <Text variant="detail" tone="secondary">
-            {openShift.entry.siteName}
+            {siteName}
           </Text>
-        ) : null}
+        )}
       </View>
       <RunningTotal
         shifts={shifts}

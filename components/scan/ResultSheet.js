@@ -31,12 +31,10 @@ function findSuspectShift(days, shift) {
   return previousShift?.state === 'missingExit' ? previousShift : undefined;
 }
 
-/** A record that the server has not stored cannot be named in a correction. */
 function getCorrectionParams(record, suspectShift) {
   if (suspectShift && !suspectShift.isLong) {
     return { date: suspectShift.date, kind: 'add', type: 'exit' };
   }
-  if (record.isLocalOnly) return { date: getLocalDate(record.scannedAt), kind: 'add' };
   return { recordId: record.id };
 }
 

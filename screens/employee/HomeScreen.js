@@ -16,7 +16,7 @@ import { useFormat } from '../../hooks/format';
 import { useRecords } from '../../hooks/records';
 import { useClockValue, useSession, useToday, useUnsentCount } from '../../hooks/runtime';
 import { addDaysToDate } from '../../utils/period';
-import { findOpenShift } from '../../utils/recordDays';
+import { findCurrentShift } from '../../utils/workday';
 
 // Before today, it covers this week and this month, so that History and Hours open from the cache.
 // After today, it marks dates as known to be empty, so that they count as complete when offline.
@@ -56,17 +56,15 @@ function HomeContent({ records: { days, isComplete, error, refresh }, today }) {
     );
   }
 
-  // A night shift belongs to the date of its entry, and stays on Home for as long as it runs.
-  const openShift = findOpenShift(days);
-  const workDate = openShift?.date ?? today;
   const shifts = days.flatMap((day) => day.shifts);
+  const currentShift = findCurrentShift(shifts, today);
+  const workDate = currentShift?.date ?? today;
   return (
     <>
       <StatusCard
         shifts={shifts.filter((shift) => shift.date === workDate)}
-        openShift={openShift}
-        lastExit={shifts[shifts.length - 1]?.exit}
-        today={today}
+        currentShift={currentShift}
+        isOvernight={workDate < today}
       />
       <QueueNotices />
       {refreshNotice}

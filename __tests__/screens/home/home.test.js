@@ -95,6 +95,16 @@ test('a night shift keeps running after midnight', async () => {
   expect(screen.getByLabelText('9 h 00 min')).toBeOnTheScreen();
 });
 
+test('a night shift that ended this morning keeps its hours in view', async () => {
+  await employee.workShift(site, '2027-01-12T22:00:00Z', '2027-01-13T06:00:00Z');
+
+  await renderHome();
+
+  expect(await screen.findByText('Out since 06:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('8 h 00 min')).toBeOnTheScreen();
+  expect(screen.getByText('worked since yesterday')).toBeOnTheScreen();
+});
+
 test('time after a flagged entry is pending, not worked', async () => {
   await employee.scan(site, '2027-01-13T06:00:00Z', { accuracyM: 200 });
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { SECOND_MS } from '../../../utils/duration';
-import { pressButton } from '../../support/actions';
+import { feedCode, pressButton } from '../../support/actions';
 import { setUpWorld } from '../../support/world';
 
 const world = setUpWorld();
@@ -27,9 +27,7 @@ async function openScan() {
 }
 
 async function showCode(code) {
-  const text = code ?? (await site.getCode());
-  await screen.findByTestId('scanner');
-  act(() => phone.camera.feedCode(text));
+  await feedCode(phone, code ?? (await site.getCode()));
 }
 
 async function scanCode(code) {

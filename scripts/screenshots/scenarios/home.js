@@ -4,24 +4,29 @@ const UNAUTHENTICATED = { error: { code: 'unauthenticated', message: 'expired by
 
 const home = (name, as, options) => ({ name, as, path: '/home', ...options });
 
+function changeRecords(fields) {
+  return ({ api }) =>
+    api.replace('GET /records', ({ items }) => ({
+      items: items.map((record) => ({ ...record, ...fields })),
+    }));
+}
+
 export default [
   home('home', 'employee'),
   home('home-empty', 'newEmployee'),
   home('home-out', 'nightWorker'),
   home('home-missing-exit', 'missingExit'),
-  home('home-pending', 'flagged'),
+  home('home-pending', 'employee', {
+    before: changeRecords({ serverStatus: 'flagged', reason: 'low_accuracy' }),
+  }),
   home('home-administrator', 'admin'),
   home('home-loading', 'employee', { before: ({ api }) => api.hold('GET /records') }),
   home('home-error', 'employee', { before: ({ api }) => api.fail('GET /records') }),
   home('home-offline', 'employee', { run: ({ phone }) => phone.connectivity.setOnline(false) }),
   home('home-long-text', 'longName', {
-    before: ({ api }) =>
-      api.replace('GET /records', ({ items }) => ({
-        items: items.map((record) => ({
-          ...record,
-          siteName: 'Regional Distribution Centre Berlin-Brandenburg, Loading Dock 14',
-        })),
-      })),
+    before: changeRecords({
+      siteName: 'Regional Distribution Centre Berlin-Brandenburg, Loading Dock 14',
+    }),
   }),
   home('home-waiting', 'employee', {
     async run(context) {

@@ -71,7 +71,7 @@ export default [
 
   afterCode('locating', ({ phone }) => phone.location.setPosition(null)),
   afterCode('confirming', ({ phone }) => phone.screenLock.setResult('hold')),
-  afterCode('sending', ({ api }) => api.hold('POST /records')),
+  afterCode('sending', ({ phone }) => phone.network.holdRequests('POST /records')),
   afterCode('saved-offline', ({ phone }) => phone.connectivity.setOnline(false)),
   withVerdict('exit'),
   withVerdict('entry', {}, { as: 'newEmployee' }),
