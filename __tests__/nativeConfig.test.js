@@ -48,7 +48,10 @@ describe('acceptance check 12, no background location', () => {
 
 test('the Android manifest asks for the camera and precise location', () => {
   expect(listPermissions({ isRemoved: false })).toEqual(
-    expect.arrayContaining(['android.permission.CAMERA', 'android.permission.ACCESS_FINE_LOCATION']),
+    expect.arrayContaining([
+      'android.permission.CAMERA',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ]),
   );
 });
 

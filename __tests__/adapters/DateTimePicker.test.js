@@ -6,7 +6,8 @@ import { DateTimePicker } from '../../adapters/DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: (props) => require('react').createElement('NativePicker', { testID: 'picker', ...props }),
+  default: (props) =>
+    require('react').createElement('NativePicker', { testID: 'picker', ...props }),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock('react-i18next', () => ({

@@ -73,6 +73,7 @@ export async function loadDemo(server) {
 
   await startDisplays(context);
   const shiftsByKey = await loadHistories(context);
+  await lockFirstWeek(context);
   await loadCorrections({ ...context, shiftsByKey });
   await registerApplicants(context);
 

@@ -28,11 +28,16 @@ export async function interceptApi(page, server) {
 
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
-  await page.route(`${server.apiUrl}/**`, (interception, request) => {
+  await page.route(`${server.apiUrl}/**`, async (interception, request) => {
     pendingRequests.add(request);
     const target = { method: request.method(), path: new URL(request.url()).pathname };
     const interceptor = interceptors.findLast(({ route }) => matchesRoute(route, target));
-    return interceptor ? interceptor.respond(interception, request) : interception.continue();
+    try {
+      await (interceptor ? interceptor.respond(interception, request) : interception.continue());
+    } catch (error) {
+      // The page closes with its routes in place: removing them would release the held requests.
+      if (!page.isClosed()) console.error(`${target.method} ${target.path}: ${error.message}`);
+    }
   });
 
   return {

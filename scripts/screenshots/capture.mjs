@@ -7,7 +7,7 @@ import { interceptApi } from './apiInterceptor.mjs';
 import { SIZES } from './options.mjs';
 import { scaleText, waitForStableDom } from './pageScripts.mjs';
 
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 45_000;
 const LARGE_FONT_SCALE = 2;
 
 /** Returns an object on which `phone.location.setPosition(x)` calls `handleCall(call)`. */
@@ -78,11 +78,9 @@ async function openScenario(page, { scenario, server, demo, webUrl, options }) {
   return api;
 }
 
-/** Captures one scenario at one size in every theme, and resolves to the paths of the pictures. */
-export async function captureScenario(task) {
-  const { browser, scenario, size, options, outputDirectory } = task;
+/** A context costs Chromium a window, so scenarios share one. Each tab is still a phone of its own. */
+export async function createCaptureContext(browser, options) {
   const context = await browser.newContext({
-    viewport: SIZES[size].viewport,
     deviceScaleFactor: 2,
     colorScheme: options.themes[0],
     locale: options.language,
@@ -90,7 +88,16 @@ export async function captureScenario(task) {
     reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // The window closes with its last tab.
+  await context.newPage();
+  return context;
+}
+
+/** Captures one scenario at one size in every theme, and resolves to the paths of the pictures. */
+export async function captureScenario(context, task) {
+  const { scenario, size, options, outputDirectory } = task;
   const page = await context.newPage();
+  await page.setViewportSize(SIZES[size].viewport);
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error.message));
 
@@ -118,7 +125,6 @@ export async function captureScenario(task) {
     await page.screenshot({ path: path.join(outputDirectory, `${scenario.name}.failed.png`) });
     throw new Error([error.message, ...pageErrors].join('\n'), { cause: error });
   } finally {
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await context.close();
+    await page.close();
   }
 }

@@ -13,7 +13,7 @@ import { checkPostgres } from '../../dev/server/database.js';
 import { startTestServer } from '../../dev/server/testServer.js';
 import { launchChromium } from '../support/chromium.mjs';
 import { runExpo, runScript } from '../support/commands.mjs';
-import { captureScenario } from './capture.mjs';
+import { captureScenario, createCaptureContext } from './capture.mjs';
 import { writeContactSheets } from './contactSheet.mjs';
 import { parseOptions } from './options.mjs';
 
@@ -45,11 +45,12 @@ async function loadDemoWithCodes(server) {
   return { ...demo, now: FIXED_TIME, getCode };
 }
 
-async function captureAll(tasks) {
+async function captureAll(browser, tasks, options) {
   const queue = [...tasks];
   async function drainQueue() {
+    const context = await createCaptureContext(browser, options);
     for (let task = queue.shift(); task; task = queue.shift()) {
-      task.picturePaths = await captureScenario(task).catch((error) => {
+      task.picturePaths = await captureScenario(context, task).catch((error) => {
         console.error(`FAILED ${task.scenario.name} (${task.size}): ${error.message}`);
         process.exitCode = 1;
         return [];
@@ -91,11 +92,11 @@ await runScript(async (defer) => {
 
   const browser = await launchChromium();
   defer(() => browser.close());
-  const shared = { browser, server, demo, webUrl, options, outputDirectory: OUTPUT_DIRECTORY };
+  const shared = { server, demo, webUrl, options, outputDirectory: OUTPUT_DIRECTORY };
   const tasks = scenarios.flatMap((scenario) =>
     (scenario.sizes ?? options.sizes).map((size) => ({ ...shared, scenario, size })),
   );
-  await captureAll(tasks);
+  await captureAll(browser, tasks, options);
   if (options.writesSheets) await writeSheets(browser, tasks);
 
   const pictureCount = tasks.flatMap((task) => task.picturePaths).length;
