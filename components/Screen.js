@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/layout';
 import { BottomInsetContext, WorkspaceContext } from '../contexts/ScreenContext';
 import { useTheme } from '../hooks/theme';
+import { ScreenFooter } from './ScreenFooter';
 import { BackHeader, TabHeader } from './ScreenHeader';
 import { columnStyle, useScrollProps } from './useScrollProps';
 
@@ -65,7 +66,9 @@ export function Screen({
         )}
       </BottomInsetContext>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+        <ScreenFooter isTab={isTab} bottomInset={bottomInset}>
+          {footer}
+        </ScreenFooter>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -75,5 +78,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: SPACING.md },
   toolbar: { ...columnStyle, gap: SPACING.sm, paddingVertical: SPACING.xs },
-  footer: { ...columnStyle, gap: SPACING.sm, paddingTop: SPACING.sm },
 });

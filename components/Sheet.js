@@ -4,6 +4,7 @@ import {
   BackHandler,
   KeyboardAvoidingView,
   PanResponder,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -60,6 +61,7 @@ function SheetPanel({ onClose, title, footer, children }) {
   useEffect(() => registerSheet(), [registerSheet]);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose?.();
       return true;

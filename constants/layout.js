@@ -8,6 +8,8 @@ export const SIZE = {
   input: 52,
   row: 56,
   twoLineRow: 64,
+  // Android's navigation bar, the taller of the two native tab bars.
+  tabBar: 80,
   // Keeps lines readable, and a row's value near its label, on a tablet.
   contentMaxWidth: 680,
 };

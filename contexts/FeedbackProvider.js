@@ -3,7 +3,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { ConfirmDialog } from '../components/ConfirmDialog';
-import { RADIUS, SIZE } from '../constants/layout';
+import { RADIUS, SIZE, SPACING } from '../constants/layout';
 
 const SNACKBAR_DURATION_MS = 4000;
 
@@ -13,6 +13,7 @@ export const FeedbackContext = createContext(null);
 export function FeedbackProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
   const [confirmation, setConfirmation] = useState(null);
+  const [reservation, setReservation] = useState(null);
 
   const feedback = useMemo(
     () => ({
@@ -20,6 +21,12 @@ export function FeedbackProvider({ children }) {
         AccessibilityInfo.announceForAccessibility(message);
         // A new key restarts the timeout when one message replaces another.
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
+      },
+      /** Keeps the snackbar `height` above the safe area, until the returned function is called. */
+      reserveBottomSpace(height) {
+        const newReservation = { height };
+        setReservation(newReservation);
+        return () => setReservation((current) => (current === newReservation ? null : current));
       },
       requestConfirmation(options) {
         Keyboard.dismiss();
@@ -44,7 +51,7 @@ export function FeedbackProvider({ children }) {
           duration={SNACKBAR_DURATION_MS}
           action={snackbar.action}
           onDismiss={() => setSnackbar(null)}
-          wrapperStyle={styles.snackbarWrapper}
+          wrapperStyle={[styles.snackbarWrapper, { bottom: reservation?.height ?? SIZE.tabBar }]}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -56,7 +63,6 @@ export function FeedbackProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  // Clears a tab bar or a pinned footer button.
-  snackbarWrapper: { bottom: 80, maxWidth: SIZE.contentMaxWidth, alignSelf: 'center' },
-  snackbar: { marginHorizontal: 16, borderRadius: RADIUS.input },
+  snackbarWrapper: { maxWidth: SIZE.contentMaxWidth, alignSelf: 'center' },
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.input },
 });

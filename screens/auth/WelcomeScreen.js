@@ -73,10 +73,10 @@ const styles = StyleSheet.create({
   content: {
     justifyContent: 'center',
     gap: SPACING.xxxl,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.xl,
   },
-  compactContent: { gap: SPACING.xl, paddingHorizontal: SPACING.xl },
+  compactContent: { gap: SPACING.xl },
   introduction: { gap: SPACING.sm },
   brand: { gap: SPACING.xxl },
   compactBrand: { flexDirection: 'row', alignItems: 'center', gap: 14 },

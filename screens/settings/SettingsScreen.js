@@ -41,7 +41,7 @@ export function SettingsScreen() {
           onPress={() => router.push('/corrections')}
         />
         <ListRow
-          icon="git-commit-outline"
+          icon="reader-outline"
           title={t('settings:link.audit')}
           onPress={() => openOwnPage('/audit')}
         />

@@ -65,13 +65,13 @@ describe('after five wrong codes', () => {
       await screen.findByText(/This code is wrong/);
     }
     await submitCode('EEEEEEEE');
-    await screen.findByText('You can try again in 15:00.');
+    await screen.findByText('You can try again in 15:00 min.');
   });
 
   test('the lockout counts down with the button disabled', async () => {
     await world.advanceTime(61_000);
 
-    expect(await screen.findByText('You can try again in 13:59.')).toBeOnTheScreen();
+    expect(await screen.findByText('You can try again in 13:59 min.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Move to this phone' })).toBeDisabled();
   });
 
