@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import pg from 'pg';
 
 const DEFAULT_SERVER_URL = 'postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable';
@@ -8,6 +10,10 @@ export function getDatabaseUrl(databaseName) {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_SERVER_URL);
   url.pathname = `/${databaseName}`;
   return url.href;
+}
+
+export function createTestDatabaseName() {
+  return `shiftmark_test_${randomBytes(6).toString('hex')}`;
 }
 
 export async function runQuery(databaseName, text, values) {

@@ -1,8 +1,7 @@
-import { randomBytes } from 'node:crypto';
 
 import { createApi } from '../fixtures/api.js';
 import { TEST_BINARY } from './build.js';
-import { createDatabase, dropDatabase } from './database.js';
+import { createDatabase, createTestDatabaseName, dropDatabase } from './database.js';
 import { startServerProcess } from './serverProcess.js';
 
 function printServerError(entry) {
@@ -44,7 +43,7 @@ export async function runTestServer({ databaseName, time, corsOrigin }) {
 
 /** As `runTestServer`, on a new database that `stop` drops. */
 export async function startTestServer(options) {
-  const databaseName = `shiftmark_test_${randomBytes(6).toString('hex')}`;
+  const databaseName = createTestDatabaseName();
   await createDatabase(databaseName);
   const server = await runTestServer({ ...options, databaseName }).catch(async (error) => {
     await dropDatabase(databaseName);

@@ -12,6 +12,7 @@ export function createPush({ connectivity, createServerChannel }) {
     const statusHandlers = createListeners();
     const serverChannel = createServerChannel?.(options);
     let subscriptions = [];
+    let isServerConnected = !serverChannel;
 
     function deliverEvent(event) {
       if (connectivity.isOnline()) messageHandlers.notify(event);
@@ -22,14 +23,19 @@ export function createPush({ connectivity, createServerChannel }) {
       subscriptions = [];
     }
 
+    function reportStatus() {
+      statusHandlers.notify(isServerConnected && connectivity.isOnline());
+    }
+
     serverChannel?.onMessage(deliverEvent);
+    serverChannel?.onStatusChange((isConnected) => {
+      isServerConnected = isConnected;
+      reportStatus();
+    });
     return {
       async register() {
         unsubscribeAll();
-        subscriptions = [
-          events.subscribe(deliverEvent),
-          connectivity.subscribe(statusHandlers.notify),
-        ];
+        subscriptions = [events.subscribe(deliverEvent), connectivity.subscribe(reportStatus)];
         return serverChannel ? serverChannel.register() : 'fake-push-token';
       },
       onMessage: messageHandlers.subscribe,
