@@ -88,5 +88,5 @@ test('closes an abandoned unlock sheet, which covers the code', async () => {
   await screen.findByLabelText('Password');
   await world.advanceTime(MINUTE_MS);
 
-  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen());
 });

@@ -65,7 +65,7 @@ describe('Organisation settings', () => {
     await pressButton('Replace');
     await screen.findByText('Code replaced');
 
-    await waitFor(() => expect(screen.queryByText(organisation.code)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(organisation.code)).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Organisation name')).toHaveDisplayValue('Acme Freight');
   });
 });

@@ -26,7 +26,7 @@ test('finds a person by employee number', async () => {
   await screen.findByText('Alex Morgan');
   await fillFields({ 'Name, e-mail or number': 'a-77' });
 
-  await waitFor(() => expect(screen.queryByText('Alex Morgan')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Alex Morgan')).not.toBeOnTheScreen());
   expect(screen.getByText('Ada Lovelace')).toBeOnTheScreen();
 });
 
@@ -43,7 +43,7 @@ test('filters by role', async () => {
   await screen.findByText('Ada Lovelace');
   await pressButton('Admins');
 
-  await waitFor(() => expect(screen.queryByText('Ada Lovelace')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Ada Lovelace')).not.toBeOnTheScreen());
   expect(await screen.findByText('Alex Morgan')).toBeOnTheScreen();
 });
 

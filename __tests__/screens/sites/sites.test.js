@@ -76,7 +76,7 @@ test('revokes a display after confirmation', async () => {
   await pressButton('Revoke Loading bay');
   await pressButton('Revoke display');
 
-  await waitFor(() => expect(screen.queryByText('Loading bay')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Loading bay')).not.toBeOnTheScreen());
   await screen.findByText('Display revoked');
   expect((await organisation.admin.api.get(`/sites/${site.id}/displays`)).items).toEqual([]);
 });
