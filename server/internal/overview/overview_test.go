@@ -144,3 +144,22 @@ func TestPresenceIsPagedByName(t *testing.T) {
 	require.NotNil(t, cursor)
 	assert.Equal(t, []string{"Çağla", "Zoe"}, listNames(w.Admin, "?cursor="+*cursor))
 }
+
+func TestPresenceOfManyPeopleIsPagedByName(t *testing.T) {
+	w := testkit.StartWorkplace(t)
+	w.Exec(`
+		WITH people AS (
+			INSERT INTO users (id, org_id, full_name, sort_name, employee_no, role, status, created_at)
+			SELECT left(md5(name), 12), @orgID, name, name, name, 'employee', 'active', @now
+			FROM generate_series(1000, 1999) AS number, concat(number) AS name
+			RETURNING id, full_name
+		)
+		INSERT INTO shifts (org_id, user_id, work_date, started_at, site_id, entry_at, entry_offset_sec, is_pending, is_superseded)
+		SELECT @orgID, id, '2027-01-13', @now, @siteID, @now, 0, false, false FROM people WHERE full_name::integer % 2 = 1`,
+		map[string]any{"orgID": w.Organisation.ID, "siteID": w.Site.ID, "now": morning})
+
+	cursor := listPresence(w.Admin, "?limit=2").NextCursor
+
+	require.NotNil(t, cursor)
+	assert.Equal(t, []string{"1005", "1007"}, listNames(w.Admin, "?limit=2&cursor="+*cursor))
+}

@@ -4,12 +4,16 @@ import (
 	"context"
 	"time"
 
+	"gorm.io/gorm"
+
 	"shiftmark/server/api"
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/site"
 	"shiftmark/server/internal/timezone"
 )
+
+const maxSortedShiftCount = 300
 
 type presenceKey struct {
 	SortName string
@@ -33,16 +37,20 @@ func (s *Service) ListPresence(ctx context.Context, principal auth.Principal, pa
 		return api.PresencePage{}, err
 	}
 	db := s.db.WithContext(ctx)
-	query := selectOpenShifts(db, principal.OrgID, s.clock.Now()).
-		Select("users.sort_name, user_id, users.full_name, users.employee_no, sites.name AS site_name, entry_at, entry_offset_sec").
-		Joins("JOIN users ON users.org_id = shifts.org_id AND users.id = shifts.user_id").
-		Joins("LEFT JOIN sites ON sites.id = shifts.site_id")
+	openShifts := selectOpenShifts(db, principal.OrgID, s.clock.Now())
 	if params.SiteID != nil {
 		if err := site.CheckOwnership(db, principal.OrgID, *params.SiteID); err != nil {
 			return api.PresencePage{}, err
 		}
-		query = query.Where("shifts.site_id = ?", *params.SiteID)
+		openShifts = openShifts.Where("shifts.site_id = ?", *params.SiteID)
 	}
+	query, err := joinUsers(db, openShifts)
+	if err != nil {
+		return api.PresencePage{}, err
+	}
+	query = query.Select("users.sort_name, user_id, users.full_name, users.employee_no, sites.name AS site_name, entry_at, entry_offset_sec").
+		Joins("LEFT JOIN sites ON sites.id = shifts.site_id").
+		Where("users.org_id = ?", principal.OrgID)
 	if after != nil {
 		query = query.Where("(users.sort_name, users.id) > (?, ?)", after.SortName, after.UserID)
 	}
@@ -52,6 +60,20 @@ func (s *Service) ListPresence(ctx context.Context, principal auth.Principal, pa
 	err = query.Order("users.sort_name, users.id").Limit(limit + 1).Scan(&rows).Error
 	rows, nextCursor := paging.Cut(rows, limit, func(row presenceRow) presenceKey { return row.Key })
 	return api.PresencePage{Items: paging.MapRows(rows, toPresence), NextCursor: nextCursor}, err
+}
+
+// joinUsers chooses the join order, because the number of open shifts changes faster than PostgreSQL's statistics.
+// Few shifts are cheapest to read and sort. With many, reading users in name order soon fills a page.
+func joinUsers(db, openShifts *gorm.DB) (*gorm.DB, error) {
+	openShifts = openShifts.Session(&gorm.Session{})
+	var shiftCount int64
+	if err := db.Table("(?) AS shifts", openShifts.Select("1").Limit(maxSortedShiftCount + 1)).Count(&shiftCount).Error; err != nil {
+		return nil, err
+	}
+	if shiftCount <= maxSortedShiftCount {
+		return db.Table("(?) AS shifts JOIN users ON users.id = shifts.user_id", openShifts), nil
+	}
+	return db.Table("users CROSS JOIN LATERAL (?) AS shifts", openShifts.Where("shifts.user_id = users.id").Limit(1)), nil
 }
 
 func toPresence(row presenceRow) api.Presence {
