@@ -112,6 +112,12 @@ func TestSpecificTitlesWinOverGeneralOnes(t *testing.T) {
 	assert.Equal(t, cleanValues[:1], parseValidValues(t, content))
 }
 
+func TestWholeNumberExportedAsAFloatLosesItsDecimalPoint(t *testing.T) {
+	rows := parseRows(t, headerLine+"Ana,a@example.com,1042.0\nBen,b@example.com,7.10\n")
+
+	assert.Equal(t, []string{"1042", "7.10"}, []string{rows[0].EmployeeNo, rows[1].EmployeeNo})
+}
+
 func TestRowsAreNumberedAsInASpreadsheet(t *testing.T) {
 	rows := parseRows(t, "Staff\n\nName,Email,ID,Note\nAna,a@example.com,1,\"two\n\nlines\"\n\nBen,b@example.com,2\n")
 

@@ -125,11 +125,10 @@ func (h header) extractRow(row sourceRow) api.RosterRow {
 		return strings.Join(parts, " ")
 	}
 	return api.RosterRow{
-		RowNumber: row.number,
-		FullName:  getValue(api.RosterColumnFullName),
-		Email:     strings.ToLower(getValue(api.RosterColumnEmail)),
-		// A leading apostrophe is how people keep leading zeros in a spreadsheet.
-		EmployeeNo: strings.TrimLeft(getValue(api.RosterColumnEmployeeNo), "' "),
+		RowNumber:  row.number,
+		FullName:   getValue(api.RosterColumnFullName),
+		Email:      strings.ToLower(getValue(api.RosterColumnEmail)),
+		EmployeeNo: cleanEmployeeNo(getValue(api.RosterColumnEmployeeNo)),
 	}
 }
 

@@ -72,9 +72,13 @@ func Parse(content []byte) ([]api.RosterRow, *Error) {
 
 // iterateFilledRows cleans the cells and omits empty rows.
 func (t table) iterateFilledRows(yield func(sourceRow, *Error) bool) {
-	cellCount := 0
+	cellCount, byteCount := 0, 0
 	for row, err := range t.rows {
-		if cellCount += len(row.cells); err == nil && cellCount > maxCellCount {
+		for _, cell := range row.cells {
+			cellCount, byteCount = cellCount+1, byteCount+len(cell)
+		}
+		// A small workbook expands too when many cells refer to one long string.
+		if err == nil && (cellCount > maxCellCount || byteCount > maxExpandedBytes) {
 			err = newError(api.FileProblemKindTooLarge)
 		}
 		if err == nil && slices.ContainsFunc(row.cells, isMisencoded) {

@@ -26,6 +26,7 @@ var (
 	errorValuePattern = regexp.MustCompile(`^#(N/[AD]|NV|YOK|[¡¿]?[\p{Lu}/0]+[!?])$`)
 	// scientificNotationPattern matches a long number whose last digits a spreadsheet program has dropped.
 	scientificNotationPattern = regexp.MustCompile(`^\d([.,]\d+)?E\+\d+$`)
+	wholeFloatPattern         = regexp.MustCompile(`^([1-9]\d*)\.0$`)
 )
 
 // cleanCell normalises Unicode and white space, and unwraps the string constant ="0042".
@@ -35,6 +36,12 @@ func cleanCell(cell string) string {
 		cell = strings.ReplaceAll(cell[len(`="`):len(cell)-1], `""`, `"`)
 	}
 	return strings.Join(strings.Fields(norm.NFC.String(invisibleCharacters.Replace(cell))), " ")
+}
+
+// cleanEmployeeNo removes the apostrophe with which people keep leading zeros, and the .0 that a program appends when
+// it exports whole numbers as floating-point numbers.
+func cleanEmployeeNo(text string) string {
+	return wholeFloatPattern.ReplaceAllString(strings.TrimLeft(text, "' "), "$1")
 }
 
 func validateRow(row api.RosterRow, hasExtraCells bool) api.RosterRow {
@@ -54,7 +61,7 @@ func validateRow(row api.RosterRow, hasExtraCells bool) api.RosterRow {
 	case !isValidText(row.EmployeeNo, maxEmployeeNoLength) || scientificNotationPattern.MatchString(row.EmployeeNo):
 		markInvalid(&row, api.RosterRowProblemInvalidEmployeeNo)
 	}
-	// A workbook can refer to one long string from every row, which would multiply the size of the response.
+	// An invalid value is returned to the client, and can be of any length.
 	row.FullName = truncateText(row.FullName, maxNameLength)
 	row.Email = truncateText(row.Email, maxEmailLength)
 	row.EmployeeNo = truncateText(row.EmployeeNo, maxEmployeeNoLength)
