@@ -7,17 +7,18 @@ import (
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
-	"shiftmark/server/internal/ledger"
-	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/timesheet"
+	"shiftmark/server/internal/timezone"
 )
 
 // batchPersonDayCount bounds the memory of a report: a batch holds as many people as have this many days together.
 const batchPersonDayCount = 4000
 
 // With OFFSET 0, PostgreSQL reads one range of the primary key per person and sends it at once, at any table size.
+// NULL becomes Go's zero value here, because database/sql scans a nullable column by reflection, with an allocation.
 const selectShiftsOfPeople = `
-	SELECT person.position, work_date, site_id, entry_at, entry_offset_sec, exit_at, exit_offset_sec, is_pending, is_superseded
+	SELECT person.position, work_date, coalesce(site_id, ''), is_pending, is_superseded,
+		coalesce(entry_at, '0001-01-01Z'), coalesce(entry_offset_sec, 0), coalesce(exit_at, '0001-01-01Z'), coalesce(exit_offset_sec, 0)
 	FROM unnest(?::text[]) WITH ORDINALITY AS person (id, position)
 	CROSS JOIN LATERAL (SELECT * FROM shifts WHERE user_id = person.id AND work_date BETWEEN ? AND ? OFFSET 0) AS shifts
 	ORDER BY person.position, work_date, started_at`
@@ -74,8 +75,7 @@ func (s *Snapshot) forEachBatch(filter func(*gorm.DB) *gorm.DB, visit func([]Per
 	if s.person != nil {
 		return visit([]Person{*s.person})
 	}
-	dayCount := int(s.Selection.To.Sub(s.policy.GetLookbackDate(s.Selection.From)).Hours()/24) + 1
-	batchSize := max(1, batchPersonDayCount/dayCount)
+	batchSize := max(1, batchPersonDayCount/s.countLoadedDays())
 	var after *personKey
 	for {
 		people, err := s.findPeople(after, batchSize, filter)
@@ -91,22 +91,27 @@ func (s *Snapshot) forEachBatch(filter func(*gorm.DB) *gorm.DB, visit func([]Per
 
 // loadTimesheets also reads the shifts of other sites and of the days before the range, because overtime depends on them.
 func (s *Snapshot) loadTimesheets(people []Person) ([]Timesheet, error) {
-	rows, err := s.DB.Raw(selectShiftsOfPeople, CollectIDs(people), s.policy.GetLookbackDate(s.Selection.From), s.Selection.To).Rows()
+	rows, err := s.DB.Raw(selectShiftsOfPeople, CollectIDs(people), s.lookbackDate, s.Selection.To).Rows()
 	if err != nil {
 		return nil, err
 	}
 	defer rows.Close()
 
 	shiftsByPerson := make([][]timesheet.Shift, len(people))
-	var position int64
-	var row model.Shift
+	for index := range shiftsByPerson {
+		shiftsByPerson[index] = make([]timesheet.Shift, 0, s.countLoadedDays())
+	}
+	var shift timesheet.Shift
+	var position, entryOffsetSec, exitOffsetSec int64
 	for rows.Next() {
-		err := rows.Scan(&position, &row.WorkDate, &row.SiteID, &row.EntryAt, &row.EntryOffsetSec, &row.ExitAt,
-			&row.ExitOffsetSec, &row.IsPending, &row.IsSuperseded)
+		err := rows.Scan(&position, &shift.WorkDate, &shift.SiteID, &shift.IsPending, &shift.IsSuperseded,
+			&shift.EntryAt, &entryOffsetSec, &shift.ExitAt, &exitOffsetSec)
 		if err != nil {
 			return nil, err
 		}
-		shiftsByPerson[position-1] = append(shiftsByPerson[position-1], ledger.ToShift(row))
+		shift.EntryAt = timezone.ApplyOffset(shift.EntryAt, int(entryOffsetSec))
+		shift.ExitAt = timezone.ApplyOffset(shift.ExitAt, int(exitOffsetSec))
+		shiftsByPerson[position-1] = append(shiftsByPerson[position-1], shift)
 	}
 
 	sheets := make([]Timesheet, len(people))
@@ -114,4 +119,8 @@ func (s *Snapshot) loadTimesheets(people []Person) ([]Timesheet, error) {
 		sheets[index] = Timesheet{Person: person, Days: timesheet.ComputePayrollDays(shiftsByPerson[index], s.policy, s.Selection, s.now)}
 	}
 	return sheets, rows.Err()
+}
+
+func (s *Snapshot) countLoadedDays() int {
+	return int(s.Selection.To.Sub(s.lookbackDate).Hours()/24) + 1
 }

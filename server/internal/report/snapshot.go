@@ -20,7 +20,9 @@ type Snapshot struct {
 	// person is set when the query names one user.
 	person *Person
 	policy timesheet.OvertimePolicy
-	now    time.Time
+	// lookbackDate is the first date whose shifts can change a figure in the selection.
+	lookbackDate time.Time
+	now          time.Time
 }
 
 func openSnapshot(tx *gorm.DB, principal auth.Principal, query Query, now time.Time) (*Snapshot, error) {
@@ -40,5 +42,6 @@ func openSnapshot(tx *gorm.DB, principal auth.Principal, query Query, now time.T
 	}
 	var err error
 	snapshot.policy, err = loadOvertimePolicy(tx, principal.OrgID)
+	snapshot.lookbackDate = snapshot.policy.GetLookbackDate(query.From.Time)
 	return snapshot, err
 }

@@ -34,7 +34,9 @@ type CSVDialect struct {
 type csvWriter struct {
 	writer           *csv.Writer
 	decimalSeparator byte
-	fields           []string
+	// fields holds the formatted cells of previousCells. Most cells of a report repeat the one above.
+	fields        []string
+	previousCells []Cell
 }
 
 // NewCSVWriter starts a UTF-8 file with a header row.
@@ -44,19 +46,23 @@ func NewCSVWriter(output io.Writer, columns []Column, dialect CSVDialect) (Write
 	}
 	writer := csv.NewWriter(bufio.NewWriterSize(output, csvBufferBytes))
 	writer.Comma, writer.UseCRLF = dialect.Delimiter, true
-	fields := make([]string, len(columns))
+	titles := make([]string, len(columns))
 	for index, column := range columns {
-		fields[index] = column.Title
+		titles[index] = column.Title
 	}
-	if err := writer.Write(fields); err != nil {
-		return nil, err
-	}
-	return &csvWriter{writer: writer, decimalSeparator: dialect.DecimalSeparator, fields: fields}, nil
+	return &csvWriter{
+		writer:           writer,
+		decimalSeparator: dialect.DecimalSeparator,
+		fields:           make([]string, len(columns)),
+		previousCells:    make([]Cell, len(columns)),
+	}, writer.Write(titles)
 }
 
 func (w *csvWriter) WriteRow(cells []Cell) error {
 	for index, cell := range cells {
-		w.fields[index] = w.formatCell(cell)
+		if cell != w.previousCells[index] {
+			w.fields[index], w.previousCells[index] = w.formatCell(cell), cell
+		}
 	}
 	return w.writer.Write(w.fields)
 }

@@ -65,6 +65,19 @@ func TestCSVStartsWithAByteOrderMarkAndUsesTheDialect(t *testing.T) {
 	assert.Equal(t, "\uFEFFAd;Saat\r\nışğñü;1,50\r\n", actual)
 }
 
+func TestCSVWritesRepeatedChangedAndEmptyCells(t *testing.T) {
+	var output strings.Builder
+	writer, err := spreadsheet.NewCSVWriter(&output, []spreadsheet.Column{{Title: "A"}, {Title: "B"}}, commaDialect)
+	require.NoError(t, err)
+
+	for _, cell := range []spreadsheet.Cell{{}, spreadsheet.NewInteger(0), spreadsheet.NewHours(0), {}} {
+		require.NoError(t, writer.WriteRow([]spreadsheet.Cell{spreadsheet.NewText("x"), cell}))
+	}
+	require.NoError(t, writer.Flush())
+
+	assert.Equal(t, "\uFEFFA,B\r\nx,\r\nx,0\r\nx,0.00\r\nx,\r\n", output.String())
+}
+
 func TestCSVRoundsHoursToTwoDecimals(t *testing.T) {
 	for minutes, expected := range map[int]string{0: "0.00", 1: "0.02", 20: "0.33", 59: "0.98", 60: "1.00", 2705: "45.08"} {
 		assert.Equal(t, expected, formatCSVField(t, spreadsheet.NewHours(minutes)))
