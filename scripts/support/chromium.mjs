@@ -1,7 +1,8 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is Chromium without its window, and takes a fraction of the CPU time.
+const PROGRAM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function launchChromium() {
   const executablePath =
