@@ -2,15 +2,22 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '../services/apiError';
 import { toDraft } from '../utils/correctionDraft';
 import { listCorrectionOptions } from '../utils/correctionOptions';
+import { toDaySummary } from '../utils/daySummary';
 import { addDaysToDate } from '../utils/period';
-import { buildTimesheet } from '../utils/timesheet';
+import { buildRecordDays } from '../utils/recordDays';
 import { usePagedQuery } from './pagedQuery';
 import { useRuntime } from './runtime';
 
 // Enough to find the person's usual shift and the start of a run of mispaired nights.
 const PRECEDING_DAY_COUNT = 21;
+
+/** Tells a failure that a retry can cure from a refusal of the changes themselves. */
+export function isTemporaryError(error) {
+  return error.isOffline || error.status >= 500;
+}
 
 /** Without `userId`, an administrator gets the corrections of the whole organisation. */
 export function useCorrections(query) {
@@ -83,10 +90,12 @@ export function useCorrectionSituation({ userId, date, record: knownRecord, reco
     ]);
 
     const now = clock.now();
-    const { shifts } = buildTimesheet(records, { now, maxShiftHours: me.settings.maxShiftHours });
+    const days = buildRecordDays(records, { now, maxShiftHours: me.settings.maxShiftHours });
+    const shifts = days.flatMap((day) => day.shifts);
     const options = listCorrectionOptions({ record, date: workDate, shifts, sites, now });
     if (request) options.unshift({ key: 'requested', drafts: request.changes.map(toDraft) });
-    return { person: otherPerson?.person ?? null, record, request, workDate, sites, options };
+    const summaries = Object.fromEntries(days.map((day) => [day.date, toDaySummary(day)]));
+    return { person: otherPerson?.person, record, request, workDate, summaries, sites, options };
   }
 
   return useQuery({
@@ -114,9 +123,17 @@ export function useSaveCorrection({ person, request }) {
     return lastAttempt.current.id;
   }
 
+  // An edit on top of another administrator's approval would add the time twice.
+  async function requireOpenRequest() {
+    const { status } = await api.call('getCorrection', { params: { id: request.id } });
+    if (status === 'open') return;
+    throw new ApiError({ code: 'already_decided', message: `request status is ${status}` });
+  }
+
   return async (content) => {
     const body = { ...content, id: getCorrectionId(content) };
     if (!person) return api.call('requestCorrection', { body });
+    if (request) await requireOpenRequest();
     await api.call('applyCorrection', { params: { id: person.id }, body });
     if (!request) return;
     await api.call('decideCorrection', {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { toDaySummary } from '../utils/daySummary';
 import { useRecords } from './records';
 import { useRuntime, useSession } from './runtime';
 
@@ -15,12 +16,8 @@ export function useTimesheet(userId, { from, to, siteId }) {
 
 /** Returns the API's TimesheetDay for a day of `buildRecordDays`. */
 function toTimesheetDay(day, serverDays) {
-  const shifts = day.shifts.map(({ entry, exit }) => ({
-    entryAt: entry?.scannedAt,
-    exitAt: exit?.scannedAt,
-  }));
   const overtimeMinutes = serverDays?.find(({ date }) => date === day.date)?.overtimeMinutes ?? 0;
-  return { date: day.date, summary: { ...day, shifts }, overtimeMinutes };
+  return { date: day.date, summary: toDaySummary(day), overtimeMinutes };
 }
 
 /**

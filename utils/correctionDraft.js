@@ -32,6 +32,16 @@ export function hasDerivedDate(draft) {
   return Boolean(draft.after || draft.before || draft.followsPrevious);
 }
 
+/** Returns the date that the user picked for an added record, or null when none is picked. */
+export function getChosenDate([draft]) {
+  return draft.kind === 'add' && !hasDerivedDate(draft) ? getLocalDate(draft.localTime) : null;
+}
+
+/** A `change_time` draft starts at the record's own time. */
+export function isUnchanged({ kind, record, localTime, occurrence }) {
+  return kind === 'change_time' && !occurrence && toWallClockTime(record.scannedAt) === localTime;
+}
+
 function deriveLocalTime(draft, previousDraft) {
   const clockTime = getLocalTime(draft.localTime);
   if (draft.followsPrevious) return findTimeAfter(previousDraft.localTime, clockTime);

@@ -9,8 +9,12 @@ import { formatOffsetTimestamp, getLocalTime, getOffsetMinutes } from './timesta
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_SHIFT_MINUTES = 480;
+const USUAL_START_TOLERANCE_MINUTES = 180;
+const MINUTES_PER_DAY = 1440;
 const SUGGESTION_STEP_MINUTES = 5;
 const FIXED_EXIT_WINDOW_MS = 24 * HOUR_MS;
+
+const toMinutesOfDay = (clockTime) => Date.parse(`1970-01-01T${clockTime}Z`) / MINUTE_MS;
 
 const roundToStep = (minutes) =>
   Math.round(minutes / SUGGESTION_STEP_MINUTES) * SUGGESTION_STEP_MINUTES;
@@ -37,11 +41,16 @@ const createAddDraft = (type, siteId, localTime, anchor) => ({
   ...anchor,
 });
 
+/** Returns `wallClockTime`, or the present at `offsetMinutes` if that is earlier. */
+function limitToNow(wallClockTime, now, offsetMinutes) {
+  const wallClockNow = toWallClockTime(formatOffsetTimestamp(now, offsetMinutes));
+  return wallClockTime < wallClockNow ? wallClockTime : wallClockNow;
+}
+
 function createExitOption(entry, { usualShift, now, getSiteId }) {
   const after = getWallClockTime(entry);
   const usualEnd = addWallClockMinutes(after, usualShift.minutes);
-  const siteNow = toWallClockTime(formatOffsetTimestamp(now, getOffsetMinutes(entry.scannedAt)));
-  const localTime = usualEnd < siteNow ? usualEnd : siteNow;
+  const localTime = limitToNow(usualEnd, now, getOffsetMinutes(entry.scannedAt));
   return {
     key: 'forgottenExit',
     drafts: [createAddDraft('exit', getSiteId(entry), localTime, { after })],
@@ -59,16 +68,25 @@ function createEntryOption(record, { usualShift, getSiteId }, clockTime) {
   };
 }
 
+/** A long shift that starts far from the person's usual time probably starts with an exit. */
+function isMispaired(shift, { usualShift }) {
+  if (!shift?.isLong) return false;
+  const startMinutes = toMinutesOfDay(getLocalTime(shift.entry.scannedAt));
+  const difference = Math.abs(startMinutes - toMinutesOfDay(usualShift.startTime));
+  return Math.min(difference, MINUTES_PER_DAY - difference) > USUAL_START_TOLERANCE_MINUTES;
+}
+
 /**
  * One forgotten entry pairs each evening with the next morning until a day off. Returns the first
- * long shift of the run that ends in `shift`: the missing entry lies before that one.
+ * mispaired shift of the run that ends in `shift`, or null: the missing entry lies before that one.
  */
-function findFirstLongShift(shift, shifts) {
-  const previous = shifts[shifts.indexOf(shift) - 1];
+function findRunStart(shift, context) {
+  const previous = context.shifts[context.shifts.indexOf(shift) - 1];
   const continuesRun =
-    previous?.isLong && getScanTime(shift.entry) - getScanTime(previous.exit) <= PAIRING_WINDOW_MS;
-  if (continuesRun) return findFirstLongShift(previous, shifts);
-  return shift.isLong ? shift : null;
+    isMispaired(previous, context) &&
+    getScanTime(shift.entry) - getScanTime(previous.exit) <= PAIRING_WINDOW_MS;
+  if (continuesRun) return findRunStart(previous, context);
+  return isMispaired(shift, context) ? shift : null;
 }
 
 /** The "exit" of a mispaired night is the next morning's arrival, so it suggests the entry's time. */
@@ -84,9 +102,9 @@ function canEndShift(nextShift, shift) {
 
 function listUnclosedShiftOptions(shift, context) {
   const { shifts } = context;
-  const firstLongShift = findFirstLongShift(shift, shifts);
+  const runStart = findRunStart(shift, context);
   const exitOption = createExitOption(shift.entry, context);
-  if (firstLongShift) return [createRunRepairOption(firstLongShift, context), exitOption];
+  if (runStart) return [createRunRepairOption(runStart, context), exitOption];
 
   const options = [exitOption, createEntryOption(shift.entry, context)];
   const nextShift = shifts[shifts.indexOf(shift) + 1];
@@ -99,11 +117,15 @@ function listShiftOptions(shift, context) {
   if (shift.state === 'missingEntry') return [createEntryOption(shift.exit, context)];
   if (!shift.exit) return listUnclosedShiftOptions(shift, context);
   if (!shift.isLong) return [];
-  return [
-    createRunRepairOption(findFirstLongShift(shift, context.shifts), context),
+
+  const runStart = findRunStart(shift, context);
+  const options = [
     { key: 'realLongShift', drafts: [{ kind: 'accept', record: shift.exit }] },
     createExitOption(shift.entry, context),
   ];
+  return runStart
+    ? [createRunRepairOption(runStart, context), ...options]
+    : [...options, createEntryOption(shift.entry, context)];
 }
 
 function listEditOptions(record) {
@@ -127,19 +149,33 @@ function listRejectedOptions(record, { getSiteId }) {
   return [{ key: 'validScan', drafts: [{ kind: 'accept', record }] }, replacement];
 }
 
-function listAddOptions(date, { usualShift, shifts, getSiteId }) {
+function listAddOptions(date, { usualShift, shifts, now, getSiteId }) {
   const lastShift = shifts.at(-1);
   const siteId = getSiteId(lastShift?.entry ?? lastShift?.exit);
-  const start = `${date}T${usualShift.startTime}`;
-  const end = addWallClockMinutes(start, usualShift.minutes);
+  const start = limitToNow(`${date}T${usualShift.startTime}`, now);
+  const usualEnd = addWallClockMinutes(start, usualShift.minutes);
+  const end = limitToNow(usualEnd, now);
   const entryDraft = createAddDraft('entry', siteId, start);
-  return [
-    {
-      key: 'missingShift',
-      drafts: [entryDraft, createAddDraft('exit', siteId, end, { followsPrevious: true })],
-    },
+  const shiftOption = {
+    key: 'missingShift',
+    drafts: [entryDraft, createAddDraft('exit', siteId, usualEnd, { followsPrevious: true })],
+  };
+  const singleOptions = [
     { key: 'missingEntry', drafts: [entryDraft] },
     { key: 'missingExit', drafts: [createAddDraft('exit', siteId, end)] },
+  ];
+  return end === usualEnd ? [shiftOption, ...singleOptions] : [...singleOptions, shiftOption];
+}
+
+function listDayOptions(date, context) {
+  const addOptions = listAddOptions(date, context);
+  const shift = context.shifts.find(
+    (candidate) => candidate.date === date && (getShiftProblem(candidate) || !candidate.exit),
+  );
+  if (!shift) return addOptions;
+  return [
+    ...listShiftOptions(shift, context),
+    addOptions.find(({ key }) => key === 'missingShift'),
   ];
 }
 
@@ -154,11 +190,7 @@ export function listCorrectionOptions({ record, date, shifts, sites, now }) {
     usualShift: getUsualShift(shifts),
     getSiteId: (source) => (sites.find(({ id }) => id === source?.siteId) ?? sites[0])?.id,
   };
-  if (!record || record.isVoided) {
-    const problemShift = shifts.find((shift) => shift.date === date && getShiftProblem(shift));
-    const addOptions = listAddOptions(date, context);
-    return problemShift ? [...listShiftOptions(problemShift, context), addOptions[0]] : addOptions;
-  }
+  if (!record || record.isVoided) return listDayOptions(date, context);
   if (record.serverStatus === 'rejected') return listRejectedOptions(record, context);
 
   const shift = shifts.find(({ entry, exit }) => [entry?.id, exit?.id].includes(record.id));

@@ -114,3 +114,25 @@ test('a record of a complete shift can be moved, retyped or voided', () => {
     'mistakenScan',
   ]);
 });
+
+test('takes a long shift that starts at the usual time for a real one', () => {
+  const records = ['11T08:00', '11T16:00', '12T08:05', '12T22:30'].map((time) =>
+    createRecord(`2027-01-${time}`),
+  );
+
+  expect(getKeys(listOptions(records, { date: '2027-01-12' })).slice(0, 3)).toEqual([
+    'realLongShift',
+    'forgottenExit',
+    'forgottenEntry',
+  ]);
+});
+
+test('suggests only an entry while the usual shift has not ended', () => {
+  const now = new Date(2027, 0, 20, 10).getTime();
+
+  const [option] = listCorrectionOptions({ date: '2027-01-20', shifts: [], sites: SITES, now });
+
+  expect(getChanges(option)).toEqual([
+    { kind: 'add', type: 'entry', siteId: 'office', localTime: '2027-01-20T09:00' },
+  ]);
+});

@@ -20,7 +20,7 @@ export function CorrectionCard({ correction, hasPerson = false }) {
   return (
     <Card style={styles.card} onPress={() => router.push(`/corrections/${correction.id}`)}>
       {hasPerson ? (
-        <PersonHeader person={correction.person} subtitle={date} />
+        <PersonHeader name={correction.person.fullName} subtitle={date} />
       ) : (
         <View style={styles.heading}>
           <Text variant="label" tone="secondary">

@@ -10,29 +10,39 @@ import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm, useUnsavedChangesGuard } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
 import { useGoBack } from '../../hooks/navigation';
-import { getFailedChangeIndex, toChange } from '../../utils/correctionDraft';
+import {
+  getChosenDate,
+  getFailedChangeIndex,
+  isUnchanged,
+  toChange,
+} from '../../utils/correctionDraft';
 import { findInitialOption } from '../../utils/correctionOptions';
+import { DayBadges } from '../time/DayBadges';
+import { ShiftTimes } from '../time/ShiftTimes';
 import { CorrectionPreview } from './CorrectionPreview';
 import { DraftFields } from './DraftFields';
 import { ReasonField } from './ReasonField';
 
 const LIKELY_OPTION_COUNT = 3;
 
-function SituationHeading({ situation: { person, record, workDate } }) {
+function SituationHeading({ date, situation: { person, record, summaries } }) {
   const { t } = useTranslation();
   const { formatDate, formatTime, joinDetails } = useFormat();
+  const summary = summaries[date];
   const details = joinDetails(
     person?.fullName,
     record && t(`corrections:form.record.${record.type}`, { time: formatTime(record.scannedAt) }),
   );
   return (
     <View accessible style={styles.heading}>
-      <Text variant="heading">{formatDate(workDate, 'full')}</Text>
-      {details ? (
-        <Text variant="paragraph" tone="secondary">
-          {details}
-        </Text>
-      ) : null}
+      <Text variant="heading">{formatDate(date, 'full')}</Text>
+      {details ? <Text variant="paragraph">{details}</Text> : null}
+      {summary && (
+        <View style={styles.summary}>
+          <ShiftTimes summary={summary} />
+          <DayBadges summary={summary} />
+        </View>
+      )}
     </View>
   );
 }
@@ -94,17 +104,16 @@ export function CorrectionForm({ situation: latestSituation, preferred }) {
   useUnsavedChangesGuard(form.hasUnsavedChanges);
 
   const [optionKey, drafts] = useWatch({ control: form.control, name: ['optionKey', 'drafts'] });
-  const isUnchanged = drafts.every(
-    ({ kind, record, localTime, occurrence }) =>
-      kind === 'change_time' && !occurrence && record.scannedAt.startsWith(localTime),
-  );
+  const date = getChosenDate(drafts) ?? situation.workDate;
+  const hasChange = !drafts.every(isUnchanged);
   const preview = useCorrectionPreview({
     userId: person?.id,
     changes: drafts.map(toChange),
     // Once saved, the changes would conflict with themselves.
-    isEnabled: !isUnchanged && !form.isSubmitting && !form.formState.isSubmitSuccessful,
+    isEnabled: hasChange && !form.isSubmitting && !form.formState.isSubmitSuccessful,
   });
   const hasFieldError = Boolean(drafts[getFailedChangeIndex(preview.error)]?.localTime);
+  const previewSection = hasChange && !hasFieldError && <CorrectionPreview query={preview} />;
 
   function selectOption(option) {
     form.setValue('optionKey', option.key);
@@ -118,24 +127,30 @@ export function CorrectionForm({ situation: latestSituation, preferred }) {
         <SubmitButton
           form={form}
           title={person ? t('corrections:form.save') : t('corrections:form.send')}
-          isDisabled={isUnchanged}
+          isDisabled={!hasChange}
         />
       }
     >
-      <SituationHeading situation={situation} />
+      <SituationHeading date={date} situation={situation} />
       {options.length > 1 && (
         <OptionChoice options={options} value={optionKey} onChange={selectOption} />
       )}
       <DraftFields
         drafts={drafts}
+        date={date}
         sites={sites}
         error={preview.error}
         onChange={(value) => form.setValue('drafts', value, { shouldDirty: true })}
       />
+      {/* An administrator's edit applies at once, so its effect comes before the last field. */}
+      {person && previewSection}
       <ReasonField form={form} kind={drafts[0].kind} />
-      {!isUnchanged && !hasFieldError && <CorrectionPreview query={preview} />}
+      {!person && previewSection}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: 2, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingHorizontal: SPACING.xs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, ErrorBanner, Icon, ListGroup, ListSkeleton, SectionHeader, Text } from '..';
 import { SPACING } from '../../constants/layout';
+import { isTemporaryError } from '../../hooks/corrections';
 import { useFormat } from '../../hooks/format';
 import { DayBadges } from '../time/DayBadges';
 import { ShiftTimes } from '../time/ShiftTimes';
@@ -45,8 +46,7 @@ export function CorrectionPreview({ query }) {
 
   function renderBody() {
     if (error) {
-      const isTemporary = error.isOffline || error.status >= 500;
-      return <ErrorBanner error={error} onRetry={isTemporary ? refetch : undefined} />;
+      return <ErrorBanner error={error} onRetry={isTemporaryError(error) ? refetch : undefined} />;
     }
     if (!data) return <ListSkeleton rowCount={2} />;
     if (data.days.length === 0) {

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '..';
 import { SIZE, SPACING } from '../../constants/layout';
 
-/** The first line of a card about `person`. With `onPress` it opens what the card describes. */
-export function PersonHeader({ person, subtitle, onPress }) {
+/** The first line of a card about a person. With `onPress` it opens what the card describes. */
+export function PersonHeader({ name, title = name, subtitle, onPress }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.header}>
-      <Avatar name={person.fullName} />
+      <Avatar name={name} />
       <View style={styles.texts}>
-        <Text>{person.fullName}</Text>
+        <Text>{title}</Text>
         <Text variant="detail" tone="secondary">
           {subtitle}
         </Text>

@@ -17,7 +17,7 @@ export function ReviewCard({ review: { record, person, radiusM, shiftStartedAt }
   return (
     <Card style={styles.card}>
       <PersonHeader
-        person={person}
+        name={person.fullName}
         subtitle={joinDetails(
           t(`records:type.${record.type}`),
           formatRecentDateTime(record.scannedAt),

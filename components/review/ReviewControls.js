@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, ErrorBanner, TextField } from '..';
 import { useConfirmation } from '../../hooks/feedback';
-import { useDecisionForm } from '../../hooks/reviews';
+import { useAcceptanceCheck, useDecisionForm } from '../../hooks/reviews';
 import { useRuntime } from '../../hooks/runtime';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 import { canAcceptRecord, canRejectRecord, isRejectedByReview } from '../../utils/recordEvidence';
@@ -14,6 +14,7 @@ export function ReviewControls({ record }) {
   const router = useRouter();
   const { api } = useRuntime();
   const requestConfirmation = useConfirmation();
+  const { confirmAcceptance, isChecking } = useAcceptanceCheck(record);
   const form = useDecisionForm({
     onSubmit: (answer) =>
       api.call('reviewRecord', {
@@ -30,6 +31,10 @@ export function ReviewControls({ record }) {
       confirmLabel: t('flagged:rejectLongShift.confirm'),
       isDestructive: true,
     });
+
+  async function acceptRecord() {
+    if (await confirmAcceptance()) form.decide('accept');
+  }
 
   async function rejectRecord() {
     if (!record.isLongShift || (await confirmExitRejection())) form.decide('reject');
@@ -70,8 +75,8 @@ export function ReviewControls({ record }) {
             variant={record.isLongShift ? 'secondary' : 'primary'}
             size="small"
             title={t('flagged:accept')}
-            isLoading={form.pendingDecision === 'accept'}
-            onPress={() => form.decide('accept')}
+            isLoading={isChecking || form.pendingDecision === 'accept'}
+            onPress={acceptRecord}
           />
         )}
       </ButtonRow>

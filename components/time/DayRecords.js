@@ -25,8 +25,17 @@ function getCorrectionParams(day) {
 export function DayRecords({ day, userId, openRequest, isLocked = false, hasTotal = true }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDate, formatDuration } = useFormat();
+  const { formatDate, formatDuration, joinDetails } = useFormat();
   const correctionParams = isLocked || openRequest ? null : getCorrectionParams(day);
+
+  function formatTotal() {
+    const worked = formatDuration(day.workedMinutes);
+    if (day.pendingMinutes === 0) {
+      return day.openEntry && day.workedMinutes === 0 ? t('history:day.inProgress') : worked;
+    }
+    const pending = t('hours:pending', { duration: formatDuration(day.pendingMinutes) });
+    return joinDetails(day.workedMinutes > 0 && worked, pending);
+  }
 
   const openCorrectionForm = () =>
     router.push({
@@ -37,12 +46,7 @@ export function DayRecords({ day, userId, openRequest, isLocked = false, hasTota
   return (
     <ListGroup
       title={formatDate(day.date, 'weekdayDay')}
-      value={hasTotal ? formatDuration(day.workedMinutes) : undefined}
-      footnote={
-        day.pendingMinutes > 0
-          ? t('history:day.pending', { duration: formatDuration(day.pendingMinutes) })
-          : undefined
-      }
+      value={hasTotal ? formatTotal() : undefined}
     >
       {[...day.records].reverse().map((record) => (
         <RecordRow

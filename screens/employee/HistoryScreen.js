@@ -20,7 +20,7 @@ import { DayRecords } from '../../components/time/DayRecords';
 import { useOpenRequests } from '../../hooks/corrections';
 import { useRecords } from '../../hooks/records';
 import { useFilters, useIsOnline, useRuntime, useSession, useToday } from '../../hooks/runtime';
-import { addDaysToDate } from '../../utils/period';
+import { listDates } from '../../utils/period';
 
 function EmptyPeriod({ unit, isCurrent, onAddTime }) {
   const { t } = useTranslation();
@@ -49,12 +49,13 @@ export function HistoryScreen() {
   const isCurrent = range.to >= today;
   const hasDays = days.length > 0;
 
-  // A forgotten day is noticed afterwards, so the form starts on the last day that has ended.
-  const addMissingTime = () =>
-    router.push({
-      pathname: '/corrections/new',
-      params: { date: isCurrent ? addDaysToDate(today, -1) : range.from },
-    });
+  // The form starts on the last past day without records, the likeliest one to be missing.
+  function addMissingTime() {
+    const date = listDates(range).findLast(
+      (candidate) => candidate < today && !days.some((day) => day.date === candidate),
+    );
+    router.push({ pathname: '/corrections/new', params: date ? { date } : {} });
+  }
 
   function renderNotice() {
     if (!isComplete) {

@@ -24,7 +24,7 @@ function Conversation({ correction }) {
   const author = isDirect ? decidedBy : person.fullName;
   return (
     <ListGroup>
-      <NoteRow name={author} title={author} at={correction.createdAt} note={correction.reason} />
+      <NoteRow name={author} at={correction.createdAt} note={correction.reason} />
       {!isDirect && decidedBy && status !== 'withdrawn' && (
         <NoteRow
           name={decidedBy}

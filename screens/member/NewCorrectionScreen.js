@@ -6,6 +6,7 @@ import { CorrectionForm } from '../../components/corrections/CorrectionForm';
 import { useCorrectionSituation } from '../../hooks/corrections';
 import { useLocalRecord } from '../../hooks/records';
 import { useToday } from '../../hooks/runtime';
+import { addDaysToDate } from '../../utils/period';
 
 function FormLoader({ kind, type, ...subject }) {
   const { t } = useTranslation();
@@ -39,5 +40,5 @@ export function NewCorrectionScreen() {
   }
   // The server cannot return a record that it refused to store.
   const record = localRecord?.isLocalOnly ? localRecord : undefined;
-  return <FormLoader date={today} {...params} record={record} />;
+  return <FormLoader date={addDaysToDate(today, -1)} {...params} record={record} />;
 }
