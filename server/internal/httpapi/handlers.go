@@ -17,11 +17,7 @@ type handlers struct {
 	reportHandlers
 	rosterHandlers
 	siteHandlers
-	unimplementedHandlers
 }
-
-// unimplementedHandlers answers with 500 every operation that no feature implements.
-type unimplementedHandlers struct{ StrictServerInterface }
 
 func newHandlers(deps Dependencies) StrictServerInterface {
 	return handlers{
