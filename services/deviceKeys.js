@@ -28,6 +28,7 @@ export function getStoredSecretKey(secureStorage, publicKey) {
 export function createDeviceKeys({ secureStorage, random, config }) {
   const storedInstallationId = getStoredInstallationId(secureStorage);
   const readSecretKey = (publicKey) => getStoredSecretKey(secureStorage, publicKey).readOrThrow();
+  let foundPublicKey = null;
   let isWarm = false;
 
   async function getInstallationId() {
@@ -65,8 +66,16 @@ export function createDeviceKeys({ secureStorage, random, config }) {
       return response;
     },
 
-    hasKey: async (publicKey) =>
-      Boolean(publicKey && (await getStoredSecretKey(secureStorage, publicKey).read())),
+    /** Secure storage cannot be read while the phone is locked, so a failure repeats the last answer. */
+    async hasKey(publicKey) {
+      if (!publicKey) return false;
+      try {
+        foundPublicKey = (await readSecretKey(publicKey)) ? publicKey : null;
+        return foundPublicKey !== null;
+      } catch {
+        return foundPublicKey === publicKey;
+      }
+    },
 
     /** Resolves to the signature, or to null when this phone does not have the key. */
     async sign(message, publicKey) {

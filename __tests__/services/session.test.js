@@ -52,6 +52,14 @@ describe('the phase', () => {
     expect(rig.getSession().phase).toBe('blocked');
   });
 
+  test('a refresh while secure storage is locked does not take scanning away', async () => {
+    jest.spyOn(rig.phone.secureStorage, 'getItem').mockRejectedValue(new Error('phone is locked'));
+
+    await rig.runtime.session.refresh();
+
+    expect(rig.getSession()).toMatchObject({ phase: 'active', canScan: true });
+  });
+
   test('a bound phone that has lost its key needs a transfer', async () => {
     const { activePublicKey } = rig.getSession().me;
     await getStoredSecretKey(rig.phone.secureStorage, activePublicKey).remove();

@@ -60,7 +60,7 @@ function ResultSummary({ record, status }) {
       <Text variant="heading" role="heading">
         {type}
       </Text>
-      <Text variant="figure" isTabular style={styles.time}>
+      <Text variant="figure" isTabular numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
         {time}
       </Text>
       <SyncBadge status={status} {...(status === 'sent' && SENT_BADGE)} style={styles.badge} />
