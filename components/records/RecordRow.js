@@ -22,10 +22,11 @@ export function RecordRow({ record, shift, isGroupedByWorkDate = true, onPress }
   const { formatTime, joinDetails } = useFormat();
   const status = getRowStatus(record, shift);
   const hasReason = record.reason && (status === 'rejected' || status === 'underReview');
+  const isNextDay = isGroupedByWorkDate && getLocalDate(record.scannedAt) > record.workDate;
   const details = [
-    isGroupedByWorkDate && getLocalDate(record.scannedAt) > record.workDate && t('records:nextDay'),
     record.isManual && status !== 'manual' && t('records:status.manual'),
-    hasReason ? t(`records:reason.${record.reason}`) : record.siteName,
+    isNextDay && t('records:nextDay'),
+    hasReason ? t(`records:reason.${record.reason}`) : !isNextDay && record.siteName,
   ];
 
   return (
