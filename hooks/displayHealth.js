@@ -7,16 +7,16 @@ import { useNow } from './runtime';
 // A display calls once a minute and the screen refetches as often; the rest allows a missed call.
 const CONTACT_TIMEOUT_MS = 5 * MINUTE_MS;
 
-/** Returns `{ text, tone, isOnline }` for a display's `lastContactAt`; undefined means no display. */
+/** Returns `{ text, tone }` for a display's `lastContactAt`; undefined means no display. */
 export function useDisplayHealth(lastContactAt) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
   const now = useNow();
-  if (!lastContactAt) return { text: t('sites:health.none'), tone: 'secondary', isOnline: false };
+  if (!lastContactAt) return { text: t('sites:health.none'), tone: 'secondary' };
   const lastContactMs = Date.parse(lastContactAt);
   if (now - lastContactMs < CONTACT_TIMEOUT_MS) {
-    return { text: t('sites:health.online'), tone: 'success', isOnline: true };
+    return { text: t('sites:health.online'), tone: 'success' };
   }
   const text = t('sites:health.offline', { time: formatRelativeTime(lastContactMs) });
-  return { text, tone: 'warning', isOnline: false };
+  return { text, tone: 'warning' };
 }

@@ -15,7 +15,7 @@ function DeviceRow({ device: { platform, status, registeredAt, revokedAt } }) {
       tone={isActive ? 'accent' : 'neutral'}
       title={t(`people:device.platform.${platform}`)}
       subtitle={t(`people:device.since.${status}`, { date })}
-      badge={isActive && <Badge tone="success" label={t('people:device.inUse')} />}
+      badge={isActive && <Badge tone="success" label={t('people:device.current')} />}
     />
   );
 }

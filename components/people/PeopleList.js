@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, EmptyState, ListRow, PagedList } from '..';
+import { Avatar, Banner, EmptyState, ListRow, PagedList } from '..';
+import { useOverview } from '../../hooks/overview';
 import { usePeople } from '../../hooks/people';
 import { NoSearchResults } from './NoSearchResults';
 import { listBadgeKinds, PersonBadge } from './PersonBadge';
@@ -26,6 +27,7 @@ export function PeopleList({ search, filter }) {
   const { t } = useTranslation();
   const router = useRouter();
   const query = usePeople({ search, filter });
+  const deletionRequestCount = useOverview().data?.deletionRequestCount;
   const isUnfiltered = filter === 'current' && !search && !query.isPlaceholderData;
   const hasNoColleagues = isUnfiltered && query.data?.pages[0].items.length === 1;
 
@@ -33,6 +35,17 @@ export function PeopleList({ search, filter }) {
     <PagedList
       query={query}
       renderItem={(person) => <PersonRow person={person} />}
+      header={
+        isUnfiltered &&
+        deletionRequestCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="trash-outline"
+            title={t('people:deletion.notice', { count: deletionRequestCount })}
+            onPress={() => router.setParams({ filter: 'deletion_requested' })}
+          />
+        )
+      }
       footer={
         hasNoColleagues && (
           <EmptyState

@@ -18,8 +18,8 @@ export function PeopleMenu() {
   return (
     <>
       <IconButton
-        icon="add"
-        variant="primary"
+        icon="ellipsis-horizontal"
+        variant="soft"
         label={t('people:menu.title')}
         onPress={() => setIsOpen(true)}
       />

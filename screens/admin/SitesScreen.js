@@ -24,7 +24,7 @@ export function SitesScreen() {
       isScrollable={false}
       action={
         hasSites && (
-          <IconButton icon="add" variant="primary" label={t('sites:add')} onPress={openNewSite} />
+          <IconButton icon="add" variant="soft" label={t('sites:add')} onPress={openNewSite} />
         )
       }
     >

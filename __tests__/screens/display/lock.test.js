@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 
 import { MINUTE_MS } from '../../../utils/duration';
 import { fillFields, pressButton } from '../../support/actions';
@@ -29,6 +30,27 @@ test('keeps the screen awake and allows rotation', () => {
 
 test('has no screen to go back to', () => {
   expect(router.canGoBack()).toBe(false);
+});
+
+test("consumes Android's back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await app.restart();
+  await screen.findByTestId('display-code');
+
+  const results = addEventListener.mock.calls.map(([, handleBackPress]) => handleBackPress());
+  addEventListener.mockRestore();
+  expect(results).toContain(true);
+});
+
+test('keeps running after a link to the start screen and a back gesture', async () => {
+  await act(async () => router.navigate('/'));
+  await act(async () => router.canGoBack() && router.back());
+  const requestCount = phone.network.requests.length;
+  await world.advanceTime(MINUTE_MS);
+
+  expect(await screen.findByTestId('display-code')).toBeOnTheScreen();
+  expect(phone.keepAwake.isActive()).toBe(true);
+  expect(phone.network.requests.slice(requestCount)).toMatchObject([{ path: '/display/codes' }]);
 });
 
 test.each(['/admin/sites', '/sign-in', '/register?code=ABC234', '/no-such-page'])(

@@ -10,8 +10,7 @@ beforeEach(async () => {
   organisation = await world.createOrganisation();
 });
 
-const renderPeople = (query = '') =>
-  world.renderApp({ as: organisation.admin, path: `/admin/people${query}` });
+const renderPeople = () => world.renderApp({ as: organisation.admin, path: '/admin/people' });
 
 test('leads an administrator without staff to the invitation', async () => {
   await renderPeople();
@@ -47,10 +46,11 @@ test('filters by role', async () => {
   expect(await screen.findByText('Alex Morgan')).toBeOnTheScreen();
 });
 
-test('opens on the deletion requests from a link', async () => {
+test('leads from a notice to the deletion requests', async () => {
   const ada = await organisation.createEmployee({ fullName: 'Ada Lovelace' });
   await ada.api.post('/me/deletion-request');
-  await renderPeople('?filter=deletion_requested');
+  await renderPeople();
+  await pressButton(/1 person asked to delete/);
 
   expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
   expect(screen.queryByText('Alex Morgan')).toBeNull();

@@ -28,7 +28,7 @@ test("lists the person's phone", async () => {
   await renderPerson();
 
   expect(await screen.findByText('Android phone')).toBeOnTheScreen();
-  expect(screen.getByText('In use')).toBeOnTheScreen();
+  expect(screen.getByText('Current')).toBeOnTheScreen();
 });
 
 test('issues a transfer code to share', async () => {

@@ -27,11 +27,13 @@ function createDisplayScenario({ name, sizes, siteName, hasCodes = true, respond
       api.replace('GET /display/codes', codes);
       respond?.(api);
     },
-    run: async ({ page }) => {
+    run: async ({ page, phone, waitUntilSettled }) => {
       await pressButton(page, 'Start display');
       await page.getByLabel('Display name').waitFor();
       await page.getByRole('button', { name: 'Start display' }).last().click();
       await page.getByRole('button', { name: 'Unlock display' }).waitFor();
+      await waitUntilSettled();
+      await phone.clock.advance(10_000);
       await run?.(page);
     },
   };

@@ -14,7 +14,7 @@ export default [
   { ...people, name: 'people-first-day', as: 'emptyAdmin' },
   { ...people, name: 'people-not-registered', path: '/admin/people?filter=not_registered' },
   { ...people, name: 'people-deletions', path: '/admin/people?filter=deletion_requested' },
-  { ...people, name: 'people-menu', run: ({ page }) => pressButton(page, 'Add people') },
+  { ...people, name: 'people-menu', run: ({ page }) => pressButton(page, 'Manage staff') },
   {
     ...people,
     name: 'people-no-results',
