@@ -67,7 +67,7 @@ func (s *Service) ListPresence(ctx context.Context, principal auth.Principal, pa
 func joinUsers(db, openShifts *gorm.DB) (*gorm.DB, error) {
 	openShifts = openShifts.Session(&gorm.Session{})
 	var shiftCount int64
-	if err := db.Table("(?) AS shifts", openShifts.Select("1").Limit(maxSortedShiftCount + 1)).Count(&shiftCount).Error; err != nil {
+	if err := db.Table("(?) AS shifts", openShifts.Select("1").Limit(maxSortedShiftCount+1)).Count(&shiftCount).Error; err != nil {
 		return nil, err
 	}
 	if shiftCount <= maxSortedShiftCount {
