@@ -32,7 +32,6 @@ const NATIVE_MODULES = {
   group: [
     'expo-*',
     '!expo-font',
-    '!expo-blur',
     '!expo-router',
     '!expo-status-bar',
     'expo-router/unstable-native-tabs',

@@ -6,7 +6,6 @@ import {
   Card,
   CodeField,
   FeatureRow,
-  IconTile,
   ListGroup,
   ListRow,
   Screen,
@@ -73,7 +72,6 @@ export function TransferScreen() {
         </>
       }
     >
-      <IconTile icon="phone-portrait-outline" size={56} style={styles.icon} />
       <FormIntro title={t('auth:transfer.title')} message={t('auth:transfer.message')} />
       {isLockedOut ? (
         <Card>
@@ -113,6 +111,5 @@ export function TransferScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xxxl },
-  icon: { margin: SPACING.xs },
   alternative: { marginTop: SPACING.md },
 });
