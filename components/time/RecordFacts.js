@@ -21,10 +21,9 @@ function getStatus(record) {
   return record.isLongShift ? 'flagged' : (record.serverStatus ?? 'queued');
 }
 
-/** The stored values of `record`. `person` is given when it is someone else's. */
-export function RecordFacts({ record, person }) {
+export function RecordFacts({ record }) {
   const { t } = useTranslation();
-  const { formatDate, formatDistance, formatElapsedTime, joinDetails } = useFormat();
+  const { formatDate, formatDistance, formatElapsedTime } = useFormat();
   const status = getStatus(record);
 
   function formatArrival() {
@@ -38,12 +37,6 @@ export function RecordFacts({ record, person }) {
 
   return (
     <ListGroup>
-      {person && (
-        <DetailRow
-          label={t('history:record.person')}
-          value={joinDetails(person.fullName, person.employeeNo)}
-        />
-      )}
       <DetailRow
         label={t('history:record.status')}
         value={t(`history:record.statusName.${status}`)}

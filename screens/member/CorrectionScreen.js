@@ -63,14 +63,42 @@ function WithdrawRow({ correction }) {
   );
 }
 
-function CorrectionDetail({ correction, preview }) {
+/** The answers follow the preview, so that an administrator sees the days before deciding. */
+function OpenRequest({ correction }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDate } = useFormat();
+  const isAdmin = useSession((session) => session.isAdmin);
   const isOwn = useSession((session) => session.me?.id === correction.person.id);
+  const preview = useCorrectionPreview({
+    userId: correction.person.id,
+    changes: correction.changes.map(({ change }) => change),
+  });
   const openDirectEdit = () =>
     router.push({ pathname: '/corrections/new', params: { requestId: correction.id } });
 
+  return (
+    <>
+      <CorrectionPreview query={preview} />
+      {isAdmin && <DecisionControls correction={correction} canApprove={Boolean(preview.data)} />}
+      <ListGroup>
+        {isOwn ? (
+          <WithdrawRow correction={correction} />
+        ) : (
+          <ActionRow
+            icon="create-outline"
+            title={t('corrections:detail.editDirectly')}
+            hasChevron
+            onPress={openDirectEdit}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
+function CorrectionDetail({ correction }) {
+  const router = useRouter();
+  const { formatDate } = useFormat();
   return (
     <>
       <View style={styles.heading}>
@@ -85,50 +113,18 @@ function CorrectionDetail({ correction, preview }) {
         })}
       </ListGroup>
       <Conversation correction={correction} />
-      {correction.status === 'open' && (
-        <>
-          <CorrectionPreview query={preview} />
-          <ListGroup>
-            {isOwn ? (
-              <WithdrawRow correction={correction} />
-            ) : (
-              <ActionRow
-                icon="create-outline"
-                title={t('corrections:detail.editDirectly')}
-                hasChevron
-                onPress={openDirectEdit}
-              />
-            )}
-          </ListGroup>
-        </>
-      )}
+      {correction.status === 'open' && <OpenRequest correction={correction} />}
     </>
   );
 }
 
 export function CorrectionScreen() {
   const { t } = useTranslation();
-  const isAdmin = useSession((session) => session.isAdmin);
   const query = useCorrection(useLocalSearchParams().id);
-  const correction = query.data;
-  const isOpen = correction?.status === 'open';
-  const preview = useCorrectionPreview({
-    userId: correction?.person.id,
-    changes: correction?.changes.map(({ change }) => change),
-    isEnabled: isOpen,
-  });
-
   return (
-    <Screen
-      title={t('corrections:title')}
-      onRefresh={query.refetch}
-      footer={
-        isAdmin &&
-        isOpen && <DecisionControls correction={correction} canApprove={Boolean(preview.data)} />
-      }
-    >
+    <Screen title={t('corrections:title')} onRefresh={query.refetch}>
       <QueryView query={query}>
-        {() => <CorrectionDetail correction={correction} preview={preview} />}
+        {(correction) => <CorrectionDetail correction={correction} />}
       </QueryView>
     </Screen>
   );

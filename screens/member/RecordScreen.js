@@ -26,7 +26,13 @@ import { useSession } from '../../hooks/runtime';
 import { canAcceptRecord, canRejectRecord, getReviewReason } from '../../utils/recordEvidence';
 import { isCountedRecord } from '../../utils/timesheet';
 
-function RecordHeading({ record }) {
+function PersonName({ userId }) {
+  const { joinDetails } = useFormat();
+  const person = usePerson(userId).data?.person;
+  return <Text align="center">{joinDetails(person?.fullName, person?.employeeNo)}</Text>;
+}
+
+function RecordHeading({ record, isOwn }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   return (
@@ -35,12 +41,13 @@ function RecordHeading({ record }) {
       <Text variant="subheading" style={styles.type}>
         {t(`records:type.${record.type}`)}
       </Text>
-      <Text variant="figure" isTabular style={record.isVoided && styles.voided}>
+      <Text variant="figure" isTabular tone={record.isVoided ? 'secondary' : 'primary'}>
         {formatTime(record.scannedAt)}
       </Text>
       <Text variant="paragraph" tone="secondary" align="center">
         {formatDate(record.scannedAt, 'full')}
       </Text>
+      {!isOwn && <PersonName userId={record.userId} />}
     </View>
   );
 }
@@ -49,10 +56,6 @@ function getNoticeName(record) {
   if (record.isLocalOnly) return record.serverStatus ? 'refused' : 'queued';
   if (record.isVoided) return 'voided';
   return record.isManual ? 'manual' : null;
-}
-
-function OtherPersonFacts({ record }) {
-  return <RecordFacts record={record} person={usePerson(record.userId).data?.person} />;
 }
 
 function RecordDetail({ record, isOnServer }) {
@@ -70,7 +73,7 @@ function RecordDetail({ record, isOnServer }) {
 
   return (
     <>
-      <RecordHeading record={record} />
+      <RecordHeading record={record} isOwn={isOwn} />
       {noticeName && (
         <Banner
           tone={isOnServer ? 'accent' : 'warning'}
@@ -86,7 +89,7 @@ function RecordDetail({ record, isOnServer }) {
           {canReview && <ReviewControls record={record} />}
         </Card>
       )}
-      {isOwn ? <RecordFacts record={record} /> : <OtherPersonFacts record={record} />}
+      <RecordFacts record={record} />
       {record.reviewedBy && (
         <ListGroup>
           <NoteRow
@@ -134,7 +137,6 @@ export function RecordScreen() {
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', paddingBottom: SPACING.sm },
   type: { paddingTop: SPACING.md },
-  voided: { textDecorationLine: 'line-through' },
   card: { padding: SPACING.lg },
   evidence: { gap: 6 },
 });
