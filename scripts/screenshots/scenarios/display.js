@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../../../utils/duration.js';
 import { pressButton } from '../scenarioSteps.mjs';
 
-const ROTATION_SEC = 30;
+// The fixed time lies halfway through a window of this period, so the ring is half full.
+const ROTATION_SEC = 48;
 
 /** A real display would stay in the demo database and change the pictures of other scenarios. */
 function createDisplayScenario({ name, sizes, siteName, hasCodes = true, respond, run }) {
@@ -27,13 +28,11 @@ function createDisplayScenario({ name, sizes, siteName, hasCodes = true, respond
       api.replace('GET /display/codes', codes);
       respond?.(api);
     },
-    run: async ({ page, phone, waitUntilSettled }) => {
+    run: async ({ page }) => {
       await pressButton(page, 'Start display');
       await page.getByLabel('Display name').waitFor();
       await page.getByRole('button', { name: 'Start display' }).last().click();
       await page.getByRole('button', { name: 'Unlock display' }).waitFor();
-      await waitUntilSettled();
-      await phone.clock.advance(10_000);
       await run?.(page);
     },
   };
