@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '..';
 import { useFormat } from '../../hooks/format';
@@ -7,6 +8,9 @@ import { isCountedRecord } from '../../utils/timesheet';
 import { getLocalDate } from '../../utils/timestamp';
 import { RecordTypeIcon } from './RecordTypeIcon';
 import { SyncBadge } from './SyncBadge';
+
+// On a narrower screen the badge goes under the site, so that the time stays at the right edge.
+const MIN_INLINE_BADGE_WIDTH = 360;
 
 /** Once a record is safely on the server, a problem of its shift is the more useful badge. */
 function getRowStatus(record, shift) {
@@ -20,7 +24,9 @@ function getRowStatus(record, shift) {
 export function RecordRow({ record, shift, isGroupedByWorkDate = true, onPress }) {
   const { t } = useTranslation();
   const { formatTime, joinDetails } = useFormat();
+  const isNarrow = useWindowDimensions().width < MIN_INLINE_BADGE_WIDTH;
   const status = getRowStatus(record, shift);
+  const badge = <SyncBadge status={status} />;
   const hasReason = record.reason && (status === 'rejected' || status === 'underReview');
   const isNextDay = isGroupedByWorkDate && getLocalDate(record.scannedAt) > record.workDate;
   const details = [
@@ -34,11 +40,13 @@ export function RecordRow({ record, shift, isGroupedByWorkDate = true, onPress }
       leading={<RecordTypeIcon type={record.type} isCounted={isCountedRecord(record)} />}
       title={t(`records:type.${record.type}`)}
       subtitle={joinDetails(...details.filter(Boolean))}
-      badge={<SyncBadge status={status} />}
+      badge={!isNarrow && badge}
       value={formatTime(record.scannedAt)}
       isValueStrong={isCountedRecord(record)}
       onPress={onPress}
       hasChevron={false}
-    />
+    >
+      {isNarrow && badge}
+    </ListRow>
   );
 }
