@@ -12,3 +12,17 @@ export function useOverview() {
     refetchInterval: MINUTE_MS,
   });
 }
+
+/** Loads every page, because a roll call must be complete. `loadedAt` is epoch milliseconds. */
+export function usePresence(siteId) {
+  const { api, clock } = useRuntime();
+  return useQuery({
+    queryKey: ['presence', siteId],
+    queryFn: async ({ signal }) => ({
+      items: await api.listAll('listPresence', { query: { siteId }, signal }),
+      loadedAt: clock.now(),
+    }),
+    // An open entry that passes the pairing limit raises no live event.
+    refetchInterval: MINUTE_MS,
+  });
+}

@@ -1,0 +1,1 @@
+export { PeriodLockScreen as default } from '../../screens/admin/PeriodLockScreen';

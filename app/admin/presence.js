@@ -1,0 +1,1 @@
+export { PresenceScreen as default } from '../../screens/admin/PresenceScreen';

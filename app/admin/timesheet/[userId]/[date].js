@@ -1,0 +1,1 @@
+export { TimesheetDayScreen as default } from '../../../../screens/admin/TimesheetDayScreen';

@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, CheckMark, ListRow } from '..';
+import { useFormat } from '../../hooks/format';
+
+/** A row for the API's Presence. With `onToggle` it is a roll call's checkbox. */
+export function PresenceRow({ presence, hasSiteName, isChecked, onToggle }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatRecentDateTime, joinDetails } = useFormat();
+  const { person, siteName, enteredAt } = presence;
+  const actionProps = onToggle
+    ? {
+        role: 'checkbox',
+        'aria-checked': isChecked,
+        trailing: <CheckMark isChecked={isChecked} />,
+        hasChevron: false,
+        onPress: onToggle,
+      }
+    : { onPress: () => router.push(`/admin/person/${person.id}`) };
+  return (
+    <ListRow
+      leading={<Avatar name={person.fullName} tone={isChecked ? 'success' : 'accent'} />}
+      title={person.fullName}
+      titleTone={isChecked ? 'secondary' : 'primary'}
+      subtitle={joinDetails(
+        hasSiteName && siteName,
+        t('overview:presence.since', { time: formatRecentDateTime(enteredAt) }),
+      )}
+      {...actionProps}
+    />
+  );
+}

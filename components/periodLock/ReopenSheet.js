@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { DateTimeField, Text, TextField } from '..';
+import { useSnackbar } from '../../hooks/feedback';
+import { useApiForm } from '../../hooks/form';
+import { useFormat } from '../../hooks/format';
+import { useRuntime } from '../../hooks/runtime';
+import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
+import { PersonFormSheet } from '../people/PersonFormSheet';
+
+export function ReopenSheet({ initialDate, lockedThrough, onClose }) {
+  const { t } = useTranslation();
+  const { api } = useRuntime();
+  const { formatDate } = useFormat();
+  const showSnackbar = useSnackbar();
+  const form = useApiForm({
+    defaultValues: { from: initialDate, note: '' },
+    onSubmit: ({ from, note }) => api.call('reopenPeriod', { body: { from, note: note.trim() } }),
+    onSuccess: (_, { from }) => {
+      onClose();
+      showSnackbar(t('timesheets:reopen.done', { date: formatDate(from) }));
+    },
+  });
+  const validateFrom = (from) =>
+    from > lockedThrough
+      ? t('timesheets:reopen.notLocked', { date: formatDate(lockedThrough) })
+      : undefined;
+
+  return (
+    <PersonFormSheet
+      form={form}
+      title={t('timesheets:reopen.title')}
+      submitProps={{ title: t('timesheets:reopen.confirm') }}
+      onClose={onClose}
+    >
+      <Text variant="paragraph" tone="secondary">
+        {t('timesheets:reopen.message')}
+      </Text>
+      <DateTimeField
+        form={form}
+        name="from"
+        mode="date"
+        label={t('timesheets:reopen.from')}
+        validate={validateFrom}
+      />
+      <TextField
+        form={form}
+        name="note"
+        label={t('timesheets:reopen.note')}
+        hint={t('timesheets:lock.noteHint')}
+        limits={FIELD_LIMITS.ReopenRequest.note}
+        multiline
+      />
+    </PersonFormSheet>
+  );
+}
