@@ -13,7 +13,7 @@ const ROSTER_BADGES = {
   none: { tone: 'warning', icon: 'help-circle' },
 };
 
-function Registration({ approval, trailing }) {
+function Registration({ approval, checkMark }) {
   const { t } = useTranslation();
   const { formatRelativeTime, joinDetails } = useFormat();
   const { person, rosterMatch, sharesPhoneWith, sharesEmployeeNoWith } = approval;
@@ -21,7 +21,7 @@ function Registration({ approval, trailing }) {
   return (
     <>
       <View style={styles.person}>
-        <Avatar name={person.fullName} />
+        <View style={styles.leading}>{checkMark ?? <Avatar name={person.fullName} />}</View>
         <View style={styles.texts}>
           <Text variant="strong">{person.fullName}</Text>
           <Text variant="detail" tone="secondary">
@@ -34,7 +34,6 @@ function Registration({ approval, trailing }) {
             )}
           </Text>
         </View>
-        {trailing}
       </View>
       {rosterBadge && <Badge {...rosterBadge} label={t(`approvals:rosterMatch.${rosterMatch}`)} />}
       {sharesPhoneWith && (
@@ -103,7 +102,7 @@ export function ApprovalCard({ approval }) {
 export function SelectableApprovalCard({ approval, isSelected, onToggle }) {
   return (
     <Card role="checkbox" aria-checked={isSelected} onPress={onToggle} style={styles.card}>
-      <Registration approval={approval} trailing={<CheckMark isChecked={isSelected} />} />
+      <Registration approval={approval} checkMark={<CheckMark isChecked={isSelected} />} />
     </Card>
   );
 }
@@ -111,5 +110,6 @@ export function SelectableApprovalCard({ approval, isSelected, onToggle }) {
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg },
   person: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  leading: { minWidth: 40, alignItems: 'center' },
   texts: { flex: 1, gap: 2 },
 });

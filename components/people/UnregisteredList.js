@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, EmptyState, IconButton, ListRow, PagedList, Text } from '..';
+import { Banner, EmptyState, IconButton, ListRow, PagedList, Text } from '..';
 import { useConfirmation, useErrorSnackbar, useSnackbar } from '../../hooks/feedback';
 import { useDeleteRosterEntry, useUnregisteredPeople } from '../../hooks/roster';
 import { NoSearchResults } from './NoSearchResults';
@@ -27,7 +27,6 @@ function RosterEntryRow({ entry: { id, fullName: name, email, employeeNo } }) {
 
   return (
     <ListRow
-      leading={<Avatar name={name} tone="neutral" />}
       title={name}
       subtitle={email}
       trailing={
