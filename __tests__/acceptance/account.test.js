@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { fillFields, pressButton, scanCode, signIn } from '../support/actions';
+import { fillFields, openTab, pressButton, scanCode, signIn } from '../support/actions';
 import { setUpWorld } from '../support/world';
 import { openWorkplace } from './workplace';
 
@@ -70,7 +70,7 @@ test('check 11: sign-out is blocked while a record is queued', async () => {
   const workplace = await openWorkplace(world);
   await queueRecord(workplace);
 
-  await pressButton('Settings');
+  await openTab('Settings');
   await pressButton('Sign out');
 
   expect(await screen.findByText('You can’t sign out yet')).toBeOnTheScreen();

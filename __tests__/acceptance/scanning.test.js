@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../utils/duration';
-import { feedCode, pressButton, scanCode } from '../support/actions';
+import { feedCode, openTab, pressButton, scanCode } from '../support/actions';
 import { setUpWorld } from '../support/world';
 import { openWorkplace } from './workplace';
 
@@ -26,7 +26,7 @@ test('check 2: the first scan is an entry', async () => {
   expect(phone.screenLock.prompts).toHaveLength(1);
 
   await pressButton('Done');
-  await pressButton('History');
+  await openTab('History');
   expect(await screen.findAllByText('Sent')).toHaveLength(1);
   await pressButton(/Entry/);
   expect(await screen.findByText('Accepted')).toBeOnTheScreen();
@@ -43,7 +43,7 @@ test('check 3: the second scan is an exit', async () => {
   await screen.findByText('Sent');
   await pressButton('Done');
   expect(await screen.findByLabelText(/0 h 02 min/)).toBeOnTheScreen();
-  await pressButton('Hours');
+  await openTab('Hours');
   expect(await screen.findByText('0 h 02 min')).toBeOnTheScreen();
 });
 

@@ -35,3 +35,8 @@ export async function scanCode(phone, codeText) {
   await pressButton('Scan');
   await feedCode(phone, codeText);
 }
+
+/** Finds the tab by its label, because its role differs between the platforms. */
+export async function openTab(title) {
+  fireEvent.press(await screen.findByLabelText(title));
+}
