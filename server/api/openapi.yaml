@@ -675,7 +675,8 @@ paths:
       x-access: admin
       summary: Complete or decline a deletion request
       description: >-
-        Errors: `already_decided`, `last_admin`.
+        A disabled or rejected person cannot make a request, so `accept` deletes their account without one. Errors:
+        `already_decided`, `last_admin`.
       parameters:
         - $ref: '#/components/parameters/IdParam'
       requestBody:

@@ -30,16 +30,19 @@ var erasureStatements = []string{
 	WHERE id = @userID`,
 }
 
-// DecideDeletion completes or declines a person's request to delete their account.
+// DecideDeletion completes or declines a person's request to delete their account. A disabled or rejected person cannot
+// make that request, so their account can be deleted without one.
 func (s *Service) DecideDeletion(
 	ctx context.Context, principal auth.Principal, userID string, request api.DeletionDecision,
 ) (api.PersonDetail, error) {
 	return s.changePerson(ctx, principal, userID, func(tx *gorm.DB, user model.User) error {
-		if user.DeletionRequestedAt == nil {
+		isAccepted := request.Decision == api.DecisionAccept
+		isBlocked := user.Status == api.UserStatusDisabled || user.Status == api.UserStatusRejected
+		if user.DeletionRequestedAt == nil && (!isAccepted || !isBlocked) {
 			return apperror.New(api.ErrorCodeAlreadyDecided, "the person has no open deletion request")
 		}
 		decide := declineDeletion
-		if request.Decision == api.DecisionAccept {
+		if isAccepted {
 			decide = completeDeletion
 		}
 		if err := decide(tx, principal, user, request.Note); err != nil {

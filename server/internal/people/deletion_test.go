@@ -132,10 +132,28 @@ func TestDecliningKeepsTheAccountAndClosesTheRequest(t *testing.T) {
 	assert.Equal(t, api.AuditActionDeletionDeclined, workplace.Admin.ListAuditEntries()[0].Action)
 }
 
-func TestDeletionNeedsThePersonsRequest(t *testing.T) {
+func TestDeletionOfAnActivePersonNeedsTheirRequest(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 
 	decideDeletion(workplace.Admin, workplace.Employee, api.DecisionAccept).RequireError(api.ErrorCodeAlreadyDecided)
+}
+
+func TestDisabledOrRejectedPersonIsDeletedWithoutARequest(t *testing.T) {
+	workplace := testkit.StartWorkplace(t)
+	for _, status := range []api.UserStatus{api.UserStatusDisabled, api.UserStatusRejected} {
+		person := workplace.CreateUser(workplace.Organisation, testkit.WithStatus(status))
+
+		actual := testkit.Decode[api.PersonDetail](decideDeletion(workplace.Admin, person, api.DecisionAccept), http.StatusOK)
+
+		assert.Equal(t, api.UserStatusDeleted, actual.Person.Status)
+	}
+}
+
+func TestDecliningNeedsARequestOfADisabledPerson(t *testing.T) {
+	workplace := testkit.StartWorkplace(t)
+	person := workplace.CreateUser(workplace.Organisation, testkit.WithStatus(api.UserStatusDisabled))
+
+	decideDeletion(workplace.Admin, person, api.DecisionReject).RequireError(api.ErrorCodeAlreadyDecided)
 }
 
 func TestConcurrentAnswersDecideADeletionRequestOnce(t *testing.T) {
