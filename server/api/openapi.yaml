@@ -359,13 +359,13 @@ paths:
       x-access: admin
       summary: Correct a person's time directly
       description: >-
-        Idempotent on `id`. Errors: `own_time`, `invalid_change`, `ambiguous_time`, `nonexistent_time`, `future_time`,
-        `time_conflict`, `invalid_signature`, `period_locked`.
+        Idempotent on `id`, or on `replacesId` when that is given. Errors: `already_decided`, `own_time`, `invalid_change`,
+        `ambiguous_time`, `nonexistent_time`, `future_time`, `time_conflict`, `invalid_signature`, `period_locked`.
       parameters:
         - $ref: '#/components/parameters/IdParam'
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/CorrectionRequest' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/DirectCorrection' } } }
       responses:
         '201':
           description: Success.
@@ -1363,6 +1363,18 @@ components:
         id: { $ref: '#/components/schemas/Uuid' }
         changes: { $ref: '#/components/schemas/Changes' }
         reason: { $ref: '#/components/schemas/RequiredNote' }
+    DirectCorrection:
+      type: object
+      required: [id, changes, reason]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        changes: { $ref: '#/components/schemas/Changes' }
+        reason: { $ref: '#/components/schemas/RequiredNote' }
+        replacesId:
+          description: >-
+            An open request of the same person. No correction is created: that request is approved with these `changes`
+            and with `reason` as its note, and is returned.
+          allOf: [{ $ref: '#/components/schemas/Uuid' }]
     CorrectionPreviewRequest:
       type: object
       required: [changes]
@@ -1395,6 +1407,10 @@ components:
         status: { $ref: '#/components/schemas/CorrectionStatus' }
         workDate: { $ref: '#/components/schemas/Date' }
         changes: { type: array, items: { $ref: '#/components/schemas/ChangeSummary' } }
+        requestedChanges:
+          type: array
+          description: What the person asked for. Present when an administrator approved other `changes` instead.
+          items: { $ref: '#/components/schemas/ChangeSummary' }
         reason: { type: string }
         isDirect: { type: boolean, description: An administrator made it without a request. }
         createdAt: { $ref: '#/components/schemas/Timestamp' }

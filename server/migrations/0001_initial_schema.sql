@@ -209,20 +209,22 @@ CREATE INDEX shifts_unsettled ON shifts (org_id, work_date, user_id)
     WHERE is_pending OR entry_at IS NULL OR exit_at IS NULL;
 
 CREATE TABLE corrections (
-    id         uuid PRIMARY KEY,
-    org_id     identifier NOT NULL,
-    user_id    identifier NOT NULL,
-    status     text NOT NULL CHECK (status IN ('open', 'approved', 'declined', 'withdrawn')),
+    id                uuid PRIMARY KEY,
+    org_id            identifier NOT NULL,
+    user_id           identifier NOT NULL,
+    status            text NOT NULL CHECK (status IN ('open', 'approved', 'declined', 'withdrawn')),
     -- The earliest date that the changes affect.
-    work_date  date NOT NULL,
+    work_date         date NOT NULL,
     -- An array of the API's ChangeSummary.
-    changes    jsonb NOT NULL,
-    reason     text NOT NULL,
-    is_direct  boolean NOT NULL,
-    created_at timestamptz NOT NULL,
-    decided_at timestamptz,
-    decided_by identifier REFERENCES users,
-    note       text,
+    changes           jsonb NOT NULL,
+    -- What the person asked for, when an administrator approved other changes instead.
+    requested_changes jsonb,
+    reason            text NOT NULL,
+    is_direct         boolean NOT NULL,
+    created_at        timestamptz NOT NULL,
+    decided_at        timestamptz,
+    decided_by        identifier REFERENCES users,
+    note              text,
     FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id)
 );
 CREATE INDEX corrections_by_organisation ON corrections (org_id, created_at, id);

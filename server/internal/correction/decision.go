@@ -28,7 +28,7 @@ func (s *Service) Decide(ctx context.Context, admin auth.Principal, id string, d
 		if decision.Decision == api.DecisionReject {
 			answer, status = decline, api.CorrectionStatusDeclined
 		}
-		columns := map[string]any{"status": status, "decided_by": admin.UserID, "decided_at": s.clock.Now(), "note": decision.Note}
+		columns := model.Correction{Status: status, DecidedBy: &admin.UserID, DecidedAt: new(s.clock.Now()), Note: decision.Note}
 		if err := closeRequest(tx, id, columns); err != nil {
 			return err
 		}
@@ -53,7 +53,7 @@ func (s *Service) Withdraw(ctx context.Context, principal auth.Principal, id str
 		if request.UserID != principal.UserID {
 			return apperror.New(api.ErrorCodeForbidden, "only its author can withdraw a request")
 		}
-		if err := closeRequest(tx, id, map[string]any{"status": api.CorrectionStatusWithdrawn, "decided_at": s.clock.Now()}); err != nil {
+		if err := closeRequest(tx, id, model.Correction{Status: api.CorrectionStatusWithdrawn, DecidedAt: new(s.clock.Now())}); err != nil {
 			return err
 		}
 		return event.PublishToAdmins(tx, principal.OrgID, api.EventTypeTimeChanged)
@@ -64,8 +64,9 @@ func (s *Service) Withdraw(ctx context.Context, principal auth.Principal, id str
 	return s.Get(ctx, principal, id)
 }
 
-// closeRequest updates an open request. Of concurrent callers, all but one get already_decided.
-func closeRequest(tx *gorm.DB, id string, columns map[string]any) error {
+// closeRequest writes the non-zero fields of columns to an open request. Of concurrent callers, all but one get
+// already_decided.
+func closeRequest(tx *gorm.DB, id string, columns model.Correction) error {
 	result := tx.Model(&model.Correction{}).Where("id = ? AND status = 'open'", id).Updates(columns)
 	if result.Error == nil && result.RowsAffected == 0 {
 		return apperror.New(api.ErrorCodeAlreadyDecided, "correction %s is not open", id)
@@ -77,13 +78,8 @@ func (s *Service) approve(tx *gorm.DB, admin auth.Principal, request model.Corre
 	if note == nil || *note == "" {
 		note = &request.Reason
 	}
-	result, err := s.newEditor(admin, request.UserID, note).applyChanges(tx, listChanges(request))
-	if err != nil {
-		return err
-	}
-	entry := audit.NewEntry(admin, api.AuditActionCorrectionApproved)
-	entry.SubjectID, entry.Note = request.UserID, note
-	return record.ReportChange(tx, entry, result.recordsBefore, result.recordsAfter)
+	_, err := s.newEditor(admin, request.UserID, note).applyAudited(tx, listChanges(request), api.AuditActionCorrectionApproved)
+	return err
 }
 
 func decline(tx *gorm.DB, admin auth.Principal, request model.Correction, note *string) error {

@@ -10,6 +10,7 @@ import (
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
+	"shiftmark/server/internal/audit"
 	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/record"
@@ -50,6 +51,16 @@ func (e editor) simulateChanges(db *gorm.DB, changes []api.Change) (result outco
 		return result, nil
 	}
 	return result, err
+}
+
+// applyAudited applies changes and appends them to the audit log as action.
+func (e editor) applyAudited(tx *gorm.DB, changes []api.Change, action api.AuditAction) (outcome, error) {
+	result, err := e.applyChanges(tx, changes)
+	if err != nil {
+		return result, err
+	}
+	entry := audit.Entry{OrgID: e.orgID, ActorID: e.approval.AdminID, SubjectID: e.userID, Action: action, Note: e.approval.Note}
+	return result, record.ReportChange(tx, entry, result.recordsBefore, result.recordsAfter)
 }
 
 // applyChanges writes changes in order and re-derives the person's time. The caller must hold ledger.LockUser.

@@ -32,11 +32,15 @@ func (c namedCorrection) getKey() correctionKey {
 }
 
 func (c namedCorrection) toAPI() api.Correction {
-	return api.Correction{
+	result := api.Correction{
 		ID: c.ID, Person: api.PersonReference{ID: c.UserID, FullName: c.FullName, EmployeeNo: c.EmployeeNo},
 		Status: c.Status, WorkDate: api.Date{Time: c.WorkDate}, Changes: c.Changes, Reason: c.Reason, IsDirect: c.IsDirect,
 		CreatedAt: c.CreatedAt, DecidedAt: c.DecidedAt, DecidedBy: c.DeciderName, Note: c.Note,
 	}
+	if c.RequestedChanges != nil {
+		result.RequestedChanges = &c.RequestedChanges
+	}
+	return result
 }
 
 // selectVisible selects an employee's own corrections, or for an administrator those of the organisation.

@@ -11,7 +11,6 @@ import (
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
-	"shiftmark/server/internal/audit"
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/clock"
 	"shiftmark/server/internal/database"
@@ -61,24 +60,26 @@ func (s *Service) Request(ctx context.Context, principal auth.Principal, request
 	})
 }
 
-// Apply changes a person's time without a request.
-func (s *Service) Apply(ctx context.Context, admin auth.Principal, userID string, request api.CorrectionRequest) (api.Correction, error) {
+// Apply changes a person's time, without a request or in place of the one that input.ReplacesID names.
+func (s *Service) Apply(ctx context.Context, admin auth.Principal, userID string, input api.DirectCorrection) (api.Correction, error) {
 	if _, err := auth.FindAccessibleUser(s.db.WithContext(ctx), admin, userID); err != nil {
 		return api.Correction{}, err
 	}
+	if input.ReplacesID != nil {
+		return s.amendRequest(ctx, admin, userID, input)
+	}
+	request := api.CorrectionRequest{ID: input.ID, Changes: input.Changes, Reason: input.Reason}
 	return s.createOnce(ctx, admin, userID, request, func(tx *gorm.DB, row *model.Correction) error {
 		if err := record.LockTimeForAdmin(tx, admin, userID); err != nil {
 			return err
 		}
-		result, err := s.newEditor(admin, userID, &row.Reason).applyChanges(tx, request.Changes)
+		result, err := s.newEditor(admin, userID, &row.Reason).applyAudited(tx, request.Changes, api.AuditActionCorrectionApplied)
 		if err != nil {
 			return err
 		}
 		row.Status, row.Changes, row.WorkDate = api.CorrectionStatusApproved, result.summaries, result.workDate
 		row.IsDirect, row.DecidedBy, row.DecidedAt = true, &admin.UserID, &row.CreatedAt
-		entry := audit.NewEntry(admin, api.AuditActionCorrectionApplied)
-		entry.SubjectID, entry.Note = userID, &row.Reason
-		return record.ReportChange(tx, entry, result.recordsBefore, result.recordsAfter)
+		return nil
 	})
 }
 
@@ -95,7 +96,7 @@ func (s *Service) createOnce(ctx context.Context, principal auth.Principal, user
 		}
 		var stored model.Correction
 		err := tx.Where("id = ? AND user_id = ?", request.ID, userID).Take(&stored).Error
-		if err == nil && !reflect.DeepEqual(listChanges(stored), request.Changes) {
+		if err == nil && !hasChanges(stored, request.Changes) {
 			return newIDConflictError(request.ID)
 		}
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
@@ -132,6 +133,10 @@ func checkOpenRequestCount(tx *gorm.DB, userID string) error {
 
 func listChanges(row model.Correction) []api.Change {
 	return paging.MapRows(row.Changes, func(summary api.ChangeSummary) api.Change { return summary.Change })
+}
+
+func hasChanges(row model.Correction, changes []api.Change) bool {
+	return reflect.DeepEqual(listChanges(row), changes)
 }
 
 func newIDConflictError(id string) error {

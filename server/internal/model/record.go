@@ -68,18 +68,19 @@ type Shift struct {
 
 // Correction is a row of corrections.
 type Correction struct {
-	ID        string
-	OrgID     string
-	UserID    string
-	Status    api.CorrectionStatus
-	WorkDate  time.Time
-	Changes   []api.ChangeSummary `gorm:"serializer:json"`
-	Reason    string
-	IsDirect  bool
-	CreatedAt time.Time
-	DecidedAt *time.Time
-	DecidedBy *string
-	Note      *string
+	ID               string
+	OrgID            string
+	UserID           string
+	Status           api.CorrectionStatus
+	WorkDate         time.Time
+	Changes          []api.ChangeSummary `gorm:"serializer:json"`
+	RequestedChanges []api.ChangeSummary `gorm:"serializer:json"`
+	Reason           string
+	IsDirect         bool
+	CreatedAt        time.Time
+	DecidedAt        *time.Time
+	DecidedBy        *string
+	Note             *string
 }
 
 // PeriodLock is a row of period_locks.
