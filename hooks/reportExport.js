@@ -20,7 +20,11 @@ export function useReportExport() {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   // A native download reports no error code. An API call shows a lost connection or session.
-  const findApiError = () => session.refresh().then(() => null, (error) => error);
+  const findApiError = () =>
+    session.refresh().then(
+      () => null,
+      (error) => error,
+    );
 
   async function startExport(query) {
     controllerRef.current?.abort();

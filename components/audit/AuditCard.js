@@ -17,9 +17,12 @@ export function AuditCard({ entry, hasSubject, onPress }) {
   const listValueLines = useAuditValues();
   const valueLines = listValueLines(entry);
   const subjectName = hasSubject ? getAuditSubjectName(entry) : undefined;
-  const actorText = entry.actorName
-    ? t('audit:actor', { name: entry.actorName })
-    : t('audit:operator');
+
+  function getActorText() {
+    if (entry.actorName === undefined) return t('audit:operator');
+    // The name of a purged account is empty.
+    return entry.actorName ? t('audit:actor', { name: entry.actorName }) : t('audit:formerActor');
+  }
 
   return (
     <Card accessible onPress={onPress} style={styles.card}>
@@ -29,7 +32,7 @@ export function AuditCard({ entry, hasSubject, onPress }) {
           <Text variant="strong">{t(`audit:action.${entry.action}`)}</Text>
           {subjectName ? <Text variant="paragraph">{subjectName}</Text> : null}
           <Text variant="detail" tone="secondary">
-            {joinDetails(actorText, formatRecentDateTime(Date.parse(entry.createdAt)))}
+            {joinDetails(getActorText(), formatRecentDateTime(Date.parse(entry.createdAt)))}
           </Text>
         </View>
         {onPress && <Icon name="chevron-forward" size={18} tone="secondary" />}

@@ -19,7 +19,9 @@ export function DateRangeSheet({ range, onApply, onClose }) {
       isVisible
       onClose={onClose}
       title={t('timesheets:range.title')}
-      footer={<Button title={t('common:action.done')} onPress={() => form.handleSubmit(onApply)()} />}
+      footer={
+        <Button title={t('common:action.done')} onPress={() => form.handleSubmit(onApply)()} />
+      }
     >
       <DateTimeField form={form} name="from" mode="date" label={t('timesheets:range.from')} />
       <DateTimeField

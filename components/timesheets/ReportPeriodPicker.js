@@ -46,7 +46,11 @@ export function ReportPeriodPicker({ period, range, setPeriod }) {
         <PeriodStepper period={period} onChange={setPeriod} />
       )}
       {isChoosingRange && (
-        <DateRangeSheet range={range} onApply={applyRange} onClose={() => setIsChoosingRange(false)} />
+        <DateRangeSheet
+          range={range}
+          onApply={applyRange}
+          onClose={() => setIsChoosingRange(false)}
+        />
       )}
     </View>
   );

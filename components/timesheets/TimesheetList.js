@@ -18,7 +18,10 @@ function Summary({ query, range }) {
   return (
     <>
       {totals && (
-        <TotalsCard totals={totals} caption={joinDetails(t('timesheets:totals.caption'), problemText)} />
+        <TotalsCard
+          totals={totals}
+          caption={joinDetails(t('timesheets:totals.caption'), problemText)}
+        />
       )}
       {!totals && !query.error && <ListSkeleton cardCount={1} rowCount={0} />}
       <ListGroup>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Text, ListRow } from '..';
+import { Avatar, Badge, ListRow, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
 import { DayBadges } from '../time/DayBadges';

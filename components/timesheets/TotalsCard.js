@@ -31,7 +31,10 @@ export function TotalsCard({ totals, caption }) {
       {nonZeroParts.length > 0 && (
         <View aria-hidden style={styles.bar}>
           {nonZeroParts.map(({ name, minutes, color }) => (
-            <View key={name} style={[styles.segment, { flexGrow: minutes, backgroundColor: color }]} />
+            <View
+              key={name}
+              style={[styles.segment, { flexGrow: minutes, backgroundColor: color }]}
+            />
           ))}
         </View>
       )}
@@ -64,6 +67,11 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   segment: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
   legend: { gap: 6 },
-  legendRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   legendName: { flexGrow: 1 },
 });

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow, Card, ListGroup, ListSkeleton, QueryView, Screen, Text } from '../../components';
+import {
+  ActionRow,
+  Card,
+  ListGroup,
+  ListSkeleton,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components';
 import { AttentionGroup } from '../../components/overview/AttentionGroup';
 import { AtWorkCard } from '../../components/overview/AtWorkCard';
 import { OverviewLinks } from '../../components/overview/OverviewLinks';

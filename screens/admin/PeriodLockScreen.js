@@ -91,7 +91,11 @@ function PeriodLockContent({ query }) {
 
   return (
     <>
-      <Screen title={t('timesheets:lock.title')} isScrollable={!canCheckBlockers} onRefresh={query.refetch}>
+      <Screen
+        title={t('timesheets:lock.title')}
+        isScrollable={!canCheckBlockers}
+        onRefresh={query.refetch}
+      >
         {canCheckBlockers ? (
           <BlockerList through={through} header={header} onLock={() => setSheetName('lock')} />
         ) : (

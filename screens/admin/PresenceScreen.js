@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -28,7 +29,11 @@ function matchesSearch({ fullName, employeeNo }, search) {
 function Placeholder({ query, search }) {
   const { t } = useTranslation();
   if (!query.data) {
-    return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <ListSkeleton />;
+    return query.error ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <ListSkeleton />
+    );
   }
   if (query.data.items.length > 0) return search ? <NoSearchResults /> : null;
   return (
@@ -50,7 +55,7 @@ function ListHeader({ query }) {
       <SectionHeader
         title={t('overview:presence.count', { count: items.length })}
         value={t('overview:presence.loadedAt', { time: formatRecentDateTime(loadedAt) })}
-        style={{ paddingBottom: 0 }}
+        style={styles.count}
       />
     </>
   );
@@ -73,7 +78,11 @@ export function PresenceScreen() {
   function renderRollCallButton() {
     if (rollCall.isActive) {
       return (
-        <Button variant="secondary" title={t('overview:rollCall.end')} onPress={rollCall.endRollCall} />
+        <Button
+          variant="secondary"
+          title={t('overview:rollCall.end')}
+          onPress={rollCall.endRollCall}
+        />
       );
     }
     if (presences.length === 0) return null;
@@ -135,3 +144,5 @@ export function PresenceScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ count: { paddingVertical: 0 } });

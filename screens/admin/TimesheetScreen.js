@@ -111,7 +111,9 @@ export function TimesheetScreen() {
             </QueryView>
           </>
         }
-        footer={query.data && <TimesheetActions userId={userId} range={range} onOpenDay={openDay} />}
+        footer={
+          query.data && <TimesheetActions userId={userId} range={range} onOpenDay={openDay} />
+        }
         onRefresh={query.refetch}
       />
     </Screen>
