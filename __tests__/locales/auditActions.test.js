@@ -1,8 +1,12 @@
+import { readFileSync } from 'node:fs';
+
+import { parse } from 'yaml';
+
 import { AUDIT_STYLES } from '../../components/audit/auditStyles';
 import audit from '../../locales/en/audit.json';
-import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 
-const actions = [...FIELD_LIMITS.AuditEntry.action.enum].sort();
+const { schemas } = parse(readFileSync('server/api/openapi.yaml', 'utf8')).components;
+const actions = schemas.AuditAction.enum.sort();
 
 test('every audit action of the API has a text', () => {
   expect(Object.keys(audit.action).sort()).toEqual(actions);
