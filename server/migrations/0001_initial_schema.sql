@@ -179,6 +179,8 @@ CREATE TABLE records (
     type                text NOT NULL,
     work_date           date NOT NULL,
     is_long_shift       boolean NOT NULL DEFAULT false,
+    -- Acts as fixed_type while the previous record is one that an administrator rejected.
+    implied_type        text,
 
     FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id)
 );

@@ -1,6 +1,7 @@
 package correction
 
 import (
+	"cmp"
 	"errors"
 	"time"
 
@@ -35,7 +36,9 @@ func (e editor) applyChange(tx *gorm.DB, change api.Change) (edit, error) {
 	if err != nil {
 		return edit{}, err
 	}
-	result := edit{original: &original, summary: api.ChangeSummary{Change: change, Type: original.Type, ScannedAt: original.GetLocalTime()}}
+	// Type is derived only after the last change, so it does not yet show a type that an earlier change fixed.
+	recordType := *cmp.Or(original.FixedType, &original.Type)
+	result := edit{original: &original, summary: api.ChangeSummary{Change: change, Type: recordType, ScannedAt: original.GetLocalTime()}}
 	if site != nil {
 		result.summary.SiteName = &site.Name
 	}

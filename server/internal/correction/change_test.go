@@ -40,6 +40,18 @@ func TestChangingATimeVoidsTheOriginal(t *testing.T) {
 	assert.Equal(t, []int{540}, listWorkedMinutes(workplace.Employee.LoadDays()))
 }
 
+func TestChangingATimeKeepsTheTypeThatAnEarlierChangeFixed(t *testing.T) {
+	workplace := testkit.StartWorkplace(t)
+	scan := workplace.Scan(getJanuaryTime(11, 17))
+
+	applyChanges(workplace,
+		newAddition(workplace, api.RecordTypeEntry, "2027-01-11T08:00"),
+		api.Change{Kind: api.ChangeKindChangeType, RecordID: &scan.ID, Type: new(api.RecordTypeExit)},
+		api.Change{Kind: api.ChangeKindChangeTime, RecordID: &scan.ID, LocalTime: new("2027-01-11T16:00")})
+
+	assert.Equal(t, []int{480}, listWorkedMinutes(workplace.Employee.LoadDays()))
+}
+
 func TestChangeIsAuditedWithTheRecordsBeforeAndAfter(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	entry := workplace.Scan(getJanuaryTime(11, 9))

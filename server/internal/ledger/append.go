@@ -12,9 +12,13 @@ import (
 type Tail struct {
 	Settings
 	Version int64
-	// LastRecord is the latest counted record, with its time, site, status and type. It is nil if there is none.
+	// LastRecord is the latest record that meets TailCondition, with its time, site, status and type, or nil.
 	LastRecord *model.Record
 }
+
+// TailCondition selects the records that can decide the type of the next one: those that are counted, and those that
+// an administrator rejected.
+const TailCondition = "voided_at IS NULL AND (server_status <> 'rejected' OR reviewed_at IS NOT NULL)"
 
 const insertRecordSQL = `
 	INSERT INTO records (id, org_id, user_id, site_id, scanned_at, utc_offset_sec, received_at, claimed_device_id,
@@ -64,7 +68,7 @@ func Append(db *gorm.DB, row *model.Record, tail Tail) (bool, error) {
 func pairWithTail(row model.Record, tail Tail) (shift timesheet.Shift, derivation timesheet.Derivation, isAppendable bool) {
 	records := []timesheet.Record{toPairingRecord(row)}
 	if last := tail.LastRecord; last != nil {
-		if !row.ScannedAt.After(last.ScannedAt) {
+		if !row.ScannedAt.After(last.ScannedAt) || !IsCounted(*last) {
 			return shift, derivation, false
 		}
 		if last.Type == api.RecordTypeEntry {

@@ -16,6 +16,7 @@ import (
 	"shiftmark/server/api"
 	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/model"
+	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/testkit"
 	"shiftmark/server/internal/timesheet"
 )
@@ -89,6 +90,32 @@ func TestArrivalOrderAndRepeatsDoNotMatter(t *testing.T) {
 		}
 
 		require.Len(t, user.ListJanuaryRecords(), len(uploads))
+		requireStoredStateMatchesPairing(t, workplace, user)
+	})
+}
+
+func TestRejectionChangesNoOtherTypeWheneverTheLaterScansArrive(t *testing.T) {
+	workplace := testkit.StartWorkplace(t)
+	workplace.Clock.Set(uploadTime)
+	rapid.Check(t, func(t *rapid.T) {
+		user := workplace.CreateUser(workplace.Organisation)
+		scanTimes := drawScanTimes(t)
+		flaggedIndex := rapid.IntRange(0, len(scanTimes)-1).Draw(t, "flaggedIndex")
+		for _, scannedAt := range scanTimes[:flaggedIndex] {
+			user.Upload(user.NewScan(workplace.Site, scannedAt))
+		}
+		flagged := user.Upload(user.NewScan(workplace.Site, scanTimes[flaggedIndex], testkit.WeakenLocation))
+		workplace.Admin.Post("/records/"+flagged.ID+"/review", api.ReviewRequest{Decision: api.DecisionReject}).RequireStatus(http.StatusOK)
+
+		for _, scannedAt := range rapid.Permutation(scanTimes[flaggedIndex+1:]).Draw(t, "arrivals") {
+			user.Upload(user.NewScan(workplace.Site, scannedAt))
+		}
+
+		unreviewed := paging.MapRows(scanTimes, func(scannedAt time.Time) timesheet.Record { return timesheet.Record{ScannedAt: scannedAt} })
+		_, expectedDerivations := timesheet.PairRecords(unreviewed, workplace.Organisation.MaxShiftHours)
+		for index, actual := range user.ListJanuaryRecords() {
+			require.Equal(t, expectedDerivations[index].Type, actual.Type, "record %d", index)
+		}
 		requireStoredStateMatchesPairing(t, workplace, user)
 	})
 }

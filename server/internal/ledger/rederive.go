@@ -1,6 +1,7 @@
 package ledger
 
 import (
+	"reflect"
 	"time"
 
 	"gorm.io/gorm"
@@ -19,7 +20,8 @@ const shiftInsertBatchSize = 1000
 type derivationScope struct {
 	Settings
 	OrgID string
-	// Start is the start of a shift that no change precedes, so pairing can begin there with no earlier state.
+	// Start is the start of a shift that no change precedes, or else the time of the user's first record, so pairing
+	// can begin there with no earlier state.
 	Start time.Time
 }
 
@@ -32,7 +34,7 @@ func Rederive(tx *gorm.DB, userID string, changedFrom time.Time) error {
 		return err
 	}
 	var rows []model.Record
-	err = tx.Where("user_id = ? AND scanned_at >= ?", userID, scope.Start).Order("scanned_at").Find(&rows).Error
+	err = tx.Where("user_id = ? AND scanned_at >= ?", userID, scope.Start).Order("scanned_at, received_at").Find(&rows).Error
 	if err != nil {
 		return err
 	}
@@ -40,8 +42,10 @@ func Rederive(tx *gorm.DB, userID string, changedFrom time.Time) error {
 		return err
 	}
 
+	impliedTypes := listImpliedTypes(rows, scope.Start)
 	records := make([]timesheet.Record, len(rows))
 	for index, row := range rows {
+		row.ImpliedType = impliedTypes[index]
 		records[index] = toPairingRecord(row)
 		// A locked day had no pending time, and a lower maxShiftHours must not give it any.
 		records[index].LongShiftApproved = row.LongShiftApproved || scope.IsLocked(row.WorkDate)
@@ -50,7 +54,7 @@ func Rederive(tx *gorm.DB, userID string, changedFrom time.Time) error {
 	if err := saveShifts(tx, userID, scope, shifts); err != nil {
 		return err
 	}
-	return saveDerivations(tx, rows, derivations)
+	return saveDerivations(tx, rows, derivations, impliedTypes)
 }
 
 // LoadShifts returns the user's shifts from a work date on, sorted as timesheet.SummarizeDays needs them.
@@ -71,7 +75,7 @@ func loadScope(tx *gorm.DB, userID string, changedFrom time.Time) (derivationSco
 			SELECT started_at FROM shifts
 			WHERE user_id = users.id AND work_date <= $3 AND started_at < $2
 			ORDER BY work_date DESC, started_at DESC LIMIT 1
-		), $2) AS start
+		), (SELECT min(scanned_at) FROM records WHERE user_id = users.id), $2) AS start
 		FROM users JOIN organisations ON organisations.id = users.org_id
 		WHERE users.id = $1`, userID, changedFrom, timesheet.GetLocalDate(changedFrom.UTC()).AddDate(0, 0, 1)).Take(&scope).Error
 	return scope, err
@@ -145,28 +149,33 @@ func subtractShifts(shifts, others []timesheet.Shift) []timesheet.Shift {
 	return difference
 }
 
-func saveDerivations(tx *gorm.DB, rows []model.Record, derivations []timesheet.Derivation) error {
+func saveDerivations(tx *gorm.DB, rows []model.Record, derivations []timesheet.Derivation, impliedTypes []*api.RecordType) error {
 	var ids, types database.Array[string]
 	var workDates database.Array[time.Time]
 	var longShiftFlags database.Array[bool]
+	var changedImpliedTypes database.Array[*string]
 	for index, row := range rows {
 		derivation := derivations[index]
 		if !IsCounted(row) {
 			// It stays in the list of the day that it was last seen on.
 			derivation = timesheet.Derivation{Type: row.Type, WorkDate: row.WorkDate}
 		}
-		if derivation.Type != row.Type || !derivation.WorkDate.Equal(row.WorkDate) || derivation.IsLongShift != row.IsLongShift {
-			ids, types = append(ids, row.ID), append(types, string(derivation.Type))
-			workDates, longShiftFlags = append(workDates, derivation.WorkDate), append(longShiftFlags, derivation.IsLongShift)
+		if derivation.Type == row.Type && derivation.WorkDate.Equal(row.WorkDate) && derivation.IsLongShift == row.IsLongShift &&
+			reflect.DeepEqual(impliedTypes[index], row.ImpliedType) {
+			continue
 		}
+		ids, types = append(ids, row.ID), append(types, string(derivation.Type))
+		workDates, longShiftFlags = append(workDates, derivation.WorkDate), append(longShiftFlags, derivation.IsLongShift)
+		changedImpliedTypes = append(changedImpliedTypes, (*string)(impliedTypes[index]))
 	}
 	if len(ids) == 0 {
 		return nil
 	}
 	return tx.Exec(`
-		UPDATE records SET type = derived.type, work_date = derived.work_date, is_long_shift = derived.is_long_shift
-		FROM unnest(?::uuid[], ?::text[], ?::date[], ?::boolean[]) AS derived (id, type, work_date, is_long_shift)
-		WHERE records.id = derived.id`, ids, types, workDates, longShiftFlags).Error
+		UPDATE records
+		SET type = derived.type, work_date = derived.work_date, is_long_shift = derived.is_long_shift, implied_type = derived.implied_type
+		FROM unnest(?::uuid[], ?::text[], ?::date[], ?::boolean[], ?::text[]) AS derived (id, type, work_date, is_long_shift, implied_type)
+		WHERE records.id = derived.id`, ids, types, workDates, longShiftFlags, changedImpliedTypes).Error
 }
 
 func newPeriodLockedError(shift timesheet.Shift) error {

@@ -59,8 +59,8 @@ func toPairingRecord(row model.Record) timesheet.Record {
 	if row.SiteID != nil {
 		record.SiteID = *row.SiteID
 	}
-	if row.FixedType != nil {
-		record.FixedType = *row.FixedType
+	if fixedType := row.GetFixedType(); fixedType != nil {
+		record.FixedType = *fixedType
 	}
 	return record
 }

@@ -1,6 +1,7 @@
 package model
 
 import (
+	"cmp"
 	"time"
 
 	"shiftmark/server/api"
@@ -44,6 +45,12 @@ type Record struct {
 	Type        api.RecordType
 	WorkDate    time.Time
 	IsLongShift bool
+	ImpliedType *api.RecordType
+}
+
+// GetFixedType returns the type that pairing must keep, or nil. A correction outranks the effect of a rejection.
+func (r Record) GetFixedType() *api.RecordType {
+	return cmp.Or(r.FixedType, r.ImpliedType)
 }
 
 // GetLocalTime returns ScannedAt in the site's UTC offset.

@@ -60,16 +60,19 @@ func RefuseLastAdmin(tx *gorm.DB, user model.User) error {
 	if user.Role != api.RoleAdmin || user.Status != api.UserStatusActive {
 		return nil
 	}
+	hasOtherAdmin, err := HasOtherAdmin(tx, user.OrgID, user.ID)
+	if err != nil || hasOtherAdmin {
+		return err
+	}
+	return apperror.New(api.ErrorCodeLastAdmin, "the organisation must keep one active administrator")
+}
+
+// HasOtherAdmin reports whether the organisation has an active administrator other than userID.
+func HasOtherAdmin(db *gorm.DB, orgID, userID string) (bool, error) {
 	var hasOtherAdmin bool
-	err := tx.Raw("SELECT EXISTS (SELECT FROM users WHERE org_id = ? AND id <> ? AND role = 'admin' AND status = 'active')",
-		user.OrgID, user.ID).Scan(&hasOtherAdmin).Error
-	if err != nil {
-		return fmt.Errorf("look for another administrator: %w", err)
-	}
-	if !hasOtherAdmin {
-		return apperror.New(api.ErrorCodeLastAdmin, "the organisation must keep one active administrator")
-	}
-	return nil
+	err := db.Raw("SELECT EXISTS (SELECT FROM users WHERE org_id = ? AND id <> ? AND role = 'admin' AND status = 'active')",
+		orgID, userID).Scan(&hasOtherAdmin).Error
+	return hasOtherAdmin, err
 }
 
 // GetSettings returns the organisation's settings in the API's shape.

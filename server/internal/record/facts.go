@@ -62,7 +62,7 @@ const factsSQL = `
 	LEFT JOIN sites ON sites.id = $4 AND sites.org_id = users.org_id
 	LEFT JOIN LATERAL (
 		SELECT scanned_at, utc_offset_sec, site_id, server_status, type FROM records
-		WHERE user_id = users.id AND ` + ledger.CountedCondition + `
+		WHERE user_id = users.id AND ` + ledger.TailCondition + `
 		ORDER BY scanned_at DESC LIMIT 1
 	) AS last ON true
 	WHERE sessions.id = $1`

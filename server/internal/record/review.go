@@ -13,6 +13,7 @@ import (
 	"shiftmark/server/internal/event"
 	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/model"
+	"shiftmark/server/internal/organisation"
 	"shiftmark/server/internal/paging"
 )
 
@@ -82,13 +83,11 @@ func lockReviewableRecord(tx *gorm.DB, admin auth.Principal, id string, request 
 // could decide.
 func LockTimeForAdmin(tx *gorm.DB, admin auth.Principal, userID string) error {
 	if userID == admin.UserID {
-		var otherAdminCount int64
-		err := tx.Model(&model.User{}).Where("org_id = ? AND role = 'admin' AND status = 'active' AND id <> ?", admin.OrgID, userID).
-			Count(&otherAdminCount).Error
+		hasOtherAdmin, err := organisation.HasOtherAdmin(tx, admin.OrgID, userID)
 		if err != nil {
 			return err
 		}
-		if otherAdminCount > 0 {
+		if hasOtherAdmin {
 			return apperror.New(api.ErrorCodeOwnTime, "another administrator must decide on the caller's own time")
 		}
 	}
@@ -126,14 +125,7 @@ func reject(tx *gorm.DB, row model.Record, approval Approval) error {
 	if row.ServerStatus == api.ServerStatusAccepted {
 		columns["reason"] = api.RecordReasonLongShift
 	}
-	if err := updateRecord(tx, row.ID, columns); err != nil || !ledger.IsCounted(row) {
-		return err
-	}
-	// Without this, every later entry would become an exit and every exit an entry.
-	return tx.Exec(`
-		UPDATE records SET fixed_type = type WHERE id = (
-			SELECT id FROM records WHERE user_id = ? AND scanned_at > ? AND `+ledger.CountedCondition+` ORDER BY scanned_at LIMIT 1
-		)`, row.UserID, row.ScannedAt).Error
+	return updateRecord(tx, row.ID, columns)
 }
 
 // ReportChange appends entry to the audit log with the records before and after, and tells the person and the

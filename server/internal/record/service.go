@@ -44,7 +44,7 @@ func selectDetails(db *gorm.DB, orgID string) *gorm.DB {
 func (r detailedRecord) toAPI() api.Record {
 	result := api.Record{
 		ID: r.ID, UserID: r.UserID, SiteID: r.SiteID, SiteName: r.SiteName,
-		Type: r.Type, ClaimedType: r.ClaimedType, FixedType: r.FixedType,
+		Type: r.Type, ClaimedType: r.ClaimedType, FixedType: r.GetFixedType(),
 		ScannedAt: r.GetLocalTime(), WorkDate: api.Date{Time: r.WorkDate}, ReceivedAt: r.ReceivedAt,
 		ServerStatus: r.ServerStatus, Reason: r.Reason, DistanceM: r.DistanceM, AccuracyM: r.AccuracyM,
 		IsManual: r.IsManual, IsVoided: r.VoidedAt != nil,
