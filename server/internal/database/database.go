@@ -43,7 +43,10 @@ func Open(ctx context.Context, cfg config.Database, timeSource clock.Clock) (*Po
 	}
 	counter := &statementCounter{}
 	connectionConfig.Tracer = counter
-	connectionConfig.RuntimeParams["statement_timeout"] = strconv.FormatInt(cfg.StatementTimeout.Milliseconds(), 10)
+	timeoutMs := strconv.FormatInt(cfg.StatementTimeout.Milliseconds(), 10)
+	connectionConfig.RuntimeParams["statement_timeout"] = timeoutMs
+	// Otherwise an instance whose host has failed holds its row locks, and blocks scans, until TCP keepalive expires.
+	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = timeoutMs
 
 	sqlDB := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
 	sqlDB.SetMaxOpenConns(cfg.PoolSize)

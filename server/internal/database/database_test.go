@@ -67,6 +67,19 @@ func TestStatementTimeoutEndsAQueryWithATransientError(t *testing.T) {
 	require.True(t, database.IsTransient(err))
 }
 
+// An instance whose host loses power closes no connection, so PostgreSQL sees only an idle transaction.
+func TestAbandonedTransactionReleasesItsLocks(t *testing.T) {
+	pool := openPool(t, 500*time.Millisecond)
+	abandoned := pool.DB.Begin()
+	defer abandoned.Rollback()
+	require.NoError(t, abandoned.Exec("LOCK TABLE users").Error)
+
+	testkit.WaitUntil(t, func() bool { return pool.DB.Exec("SELECT FROM users").Error == nil })
+
+	err := abandoned.Exec("SELECT 1").Error
+	require.True(t, database.IsTransient(err), "%T: %v", err, err)
+}
+
 func TestEveryErrorOfATerminatedTransactionIsTransient(t *testing.T) {
 	pool := openPool(t, time.Minute)
 	var errs []error

@@ -18,7 +18,7 @@ func IsUniqueViolation(err error, constraintName string) bool {
 }
 
 // IsTransient reports whether a retry can succeed: the database is unreachable, restarting or overloaded, the
-// statement timed out, or the transaction lost a deadlock.
+// statement or transaction timed out, or the transaction lost a deadlock.
 func IsTransient(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
@@ -26,7 +26,8 @@ func IsTransient(err error) bool {
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		code := postgresError.Code
 		return pgerrcode.IsConnectionException(code) || pgerrcode.IsInsufficientResources(code) ||
-			pgerrcode.IsOperatorIntervention(code) || pgerrcode.IsTransactionRollback(code)
+			pgerrcode.IsOperatorIntervention(code) || pgerrcode.IsTransactionRollback(code) ||
+			code == pgerrcode.IdleInTransactionSessionTimeout
 	}
 	if _, ok := errors.AsType[net.Error](err); ok {
 		return true

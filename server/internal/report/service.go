@@ -78,7 +78,13 @@ func (s *Service) ReadInBulk(ctx context.Context, principal auth.Principal, quer
 		return err
 	}
 	defer s.bulkReads.Release(1)
-	return s.read(ctx, principal, query, consume)
+	return s.read(ctx, principal, query, func(snapshot *Snapshot) error {
+		// Compressing a large workbook can leave the transaction idle for longer than the pool allows. It locks no row.
+		if err := snapshot.DB.Exec("SET LOCAL idle_in_transaction_session_timeout = '10min'").Error; err != nil {
+			return err
+		}
+		return consume(snapshot)
+	})
 }
 
 func (s *Service) read(ctx context.Context, principal auth.Principal, query Query, consume func(*Snapshot) error) error {
