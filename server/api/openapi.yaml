@@ -1254,7 +1254,10 @@ components:
         scannedAt:
           type: string
           format: date-time
-          description: RFC 3339 with the phone's offset, in the years 1970 to 2199. It is signed as epoch milliseconds.
+          description: >-
+            RFC 3339 with the phone's offset, in the years 1970 to 2199 and not a leap second. It is signed as epoch
+            milliseconds.
+          pattern: 'T[0-9]{2}:[0-9]{2}:[0-5]'
         qrWindow: { type: integer, format: int64, minimum: 0, maximum: 9007199254740991 }
         qrMac: { type: string, pattern: '^[0-9a-f]{16}$' }
         lat: { $ref: '#/components/schemas/Latitude' }

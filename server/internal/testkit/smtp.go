@@ -1,6 +1,7 @@
 package testkit
 
 import (
+	"crypto/tls"
 	"io"
 	"net"
 	"slices"
@@ -25,9 +26,10 @@ type MailServer struct {
 	// IsRefusing makes the server answer every recipient with a temporary failure.
 	IsRefusing atomic.Bool
 
-	address  string
-	mutex    sync.Mutex
-	received []ReceivedMail
+	address       string
+	isImplicitTLS bool
+	mutex         sync.Mutex
+	received      []ReceivedMail
 }
 
 // ReceivedMail is one accepted SMTP transaction.
@@ -36,16 +38,26 @@ type ReceivedMail struct {
 	Content    []byte
 }
 
-// StartMailServer returns a server that listens until the test ends.
+// StartMailServer returns a server without TLS that listens until the test ends.
 func StartMailServer(t testing.TB) *MailServer {
+	t.Helper()
+	return StartTLSMailServer(t, nil, false)
+}
+
+// StartTLSMailServer is StartMailServer with tlsConfig, by STARTTLS unless isImplicitTLS. It refuses authentication,
+// and so all mail, on an unencrypted connection.
+func StartTLSMailServer(t testing.TB, tlsConfig *tls.Config, isImplicitTLS bool) *MailServer {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	mailServer := &MailServer{address: listener.Addr().String()}
+	if isImplicitTLS {
+		listener = tls.NewListener(listener, tlsConfig)
+	}
+	mailServer := &MailServer{address: listener.Addr().String(), isImplicitTLS: isImplicitTLS}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{server: mailServer}, nil
 	}))
-	smtpServer.AllowInsecureAuth = true
+	smtpServer.TLSConfig, smtpServer.AllowInsecureAuth = tlsConfig, tlsConfig == nil
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = smtpServer.Close() })
 	return mailServer
@@ -55,6 +67,7 @@ func StartMailServer(t testing.TB) *MailServer {
 func (m *MailServer) Configure(cfg *config.Config) {
 	EnableMail(cfg)
 	cfg.SMTP.Address, cfg.SMTP.Username, cfg.SMTP.Password = m.address, smtpUsername, smtpPassword
+	cfg.SMTP.ImplicitTLS = m.isImplicitTLS
 }
 
 // ListReceived returns the accepted mail, oldest first.
