@@ -44,9 +44,12 @@ export function useAuditValues() {
 
   function listRecordLines({ before, after }) {
     if (before.records.length + after.records.length === 0) return [];
+    const beforeText = formatRecords(before.records);
+    const afterText = formatRecords(after.records);
+    if (beforeText === afterText) return [{ label: t('audit:unchanged'), text: afterText }];
     return [
-      { label: t('audit:before'), text: formatRecords(before.records) },
-      { label: t('audit:after'), text: formatRecords(after.records) },
+      { label: t('audit:before'), text: beforeText },
+      { label: t('audit:after'), text: afterText },
     ];
   }
 

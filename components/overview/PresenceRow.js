@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, CheckMark, ListRow } from '..';
 import { useFormat } from '../../hooks/format';
+import { useToday } from '../../hooks/runtime';
+import { getLocalDate } from '../../utils/timestamp';
 
 /** A row for the API's Presence. With `onToggle` it is a roll call's checkbox. */
 export function PresenceRow({ presence, hasSiteName, isChecked, onToggle }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatRecentDateTime, joinDetails } = useFormat();
+  const { formatRecentDateTime, formatTime, joinDetails } = useFormat();
+  const today = useToday();
   const { person, siteName, enteredAt } = presence;
+  const formatEntryTime = getLocalDate(enteredAt) === today ? formatTime : formatRecentDateTime;
   const actionProps = onToggle
     ? {
         role: 'checkbox',
@@ -26,7 +30,7 @@ export function PresenceRow({ presence, hasSiteName, isChecked, onToggle }) {
       titleTone={isChecked ? 'secondary' : 'primary'}
       subtitle={joinDetails(
         hasSiteName && siteName,
-        t('overview:presence.since', { time: formatRecentDateTime(enteredAt) }),
+        t('overview:presence.since', { time: formatEntryTime(enteredAt) }),
       )}
       {...actionProps}
     />

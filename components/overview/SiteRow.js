@@ -14,7 +14,7 @@ export function SiteRow({ site }) {
       icon="business-outline"
       title={site.name}
       subtitle={health.text}
-      subtitleTone={health.isOnline ? 'secondary' : health.tone}
+      subtitleTone={health.tone}
       value={t('overview:sites.atWork', { count: site.atWorkCount })}
       isValueStrong
       onPress={() => router.push({ pathname: '/admin/presence', params: { siteId: site.id } })}

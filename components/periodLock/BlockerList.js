@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, EmptyState, ListRow, PagedList } from '..';
+import { Avatar, Banner, EmptyState, ListRow, PagedList } from '..';
 import { useFormat } from '../../hooks/format';
 import { useLockBlockers } from '../../hooks/payroll';
 
@@ -54,13 +54,9 @@ export function BlockerList({ through, header, onLock }) {
           tone="success"
           title={t('timesheets:lock.ready.title')}
           message={t('timesheets:lock.ready.message')}
-        >
-          <Button
-            icon="lock-closed"
-            title={t('timesheets:lock.action', { date: formatDate(through) })}
-            onPress={onLock}
-          />
-        </EmptyState>
+          actionLabel={t('timesheets:lock.action', { date: formatDate(through) })}
+          onAction={onLock}
+        />
       }
     />
   );

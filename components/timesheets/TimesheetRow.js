@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, ListRow, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
-import { DayBadges } from '../time/DayBadges';
 
 /** A list row for the API's TimesheetRow. */
 export function TimesheetRow({ row: { person, totals }, onPress }) {
@@ -15,6 +14,7 @@ export function TimesheetRow({ row: { person, totals }, onPress }) {
     <ListRow
       leading={<Avatar name={person.fullName} tone={hasProblems ? 'warning' : 'accent'} />}
       title={person.fullName}
+      hasChevron={false}
       onPress={onPress}
     >
       <View style={styles.figures}>
@@ -25,19 +25,35 @@ export function TimesheetRow({ row: { person, totals }, onPress }) {
           {formatDuration(totals.workedMinutes)}
         </Text>
       </View>
-      {hasProblems && (
-        <Badge
-          tone="warning"
-          icon="alert-circle"
-          label={t('timesheets:problemDays', { count: totals.problemDayCount })}
-        />
+      {(hasProblems || totals.overtimeMinutes > 0) && (
+        <View style={styles.badges}>
+          {hasProblems && (
+            <Badge
+              tone="warning"
+              icon="alert-circle"
+              label={t('timesheets:problemDays', { count: totals.problemDayCount })}
+            />
+          )}
+          {totals.pendingMinutes > 0 && (
+            <Badge
+              tone="warning"
+              label={t('hours:pending', { duration: formatDuration(totals.pendingMinutes) })}
+            />
+          )}
+          {totals.overtimeMinutes > 0 && (
+            <Badge
+              tone="accent"
+              label={t('hours:overtime', { duration: formatDuration(totals.overtimeMinutes) })}
+            />
+          )}
+        </View>
       )}
-      <DayBadges summary={totals} overtimeMinutes={totals.overtimeMinutes} />
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingVertical: 2 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

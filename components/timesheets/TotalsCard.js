@@ -14,8 +14,8 @@ export function TotalsCard({ totals, caption }) {
   const { formatDuration } = useFormat();
   const { colors } = useTheme();
   const parts = [
-    { name: 'regular', minutes: totals.regularMinutes, color: colors.controlBorder },
-    { name: 'overtime', minutes: totals.overtimeMinutes, color: colors.accent },
+    { name: 'regular', minutes: totals.regularMinutes, color: colors.accent },
+    { name: 'overtime', minutes: totals.overtimeMinutes, color: colors.text },
     { name: 'pending', minutes: totals.pendingMinutes, color: colors.warningText },
   ];
   const nonZeroParts = parts.filter(({ minutes }) => minutes > 0);

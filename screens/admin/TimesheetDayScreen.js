@@ -31,6 +31,11 @@ function DayContent({ day: { person, totals, recordDay }, date }) {
 
   return (
     <>
+      {isLocked && (
+        <ListGroup>
+          <LockRow range={{ from: date, to: date }} />
+        </ListGroup>
+      )}
       {recordDay ? (
         <>
           <TotalsCard totals={totals} caption={formatDate(date)} />
@@ -41,26 +46,26 @@ function DayContent({ day: { person, totals, recordDay }, date }) {
             isLocked={isLocked}
             hasTotal={false}
           />
+          {canAddRecords && (
+            <ListGroup>
+              <ActionRow
+                icon="add-circle-outline"
+                title={t('timesheets:day.addRecords')}
+                hasChevron
+                onPress={openCorrectionForm}
+              />
+            </ListGroup>
+          )}
         </>
       ) : (
         <EmptyState
           icon="calendar-clear-outline"
-          tone="neutral"
           title={t('timesheets:day.empty.title', { date: formatDate(date) })}
           message={t('timesheets:day.empty.message')}
+          actionLabel={t('timesheets:day.addRecords')}
+          onAction={canAddRecords ? openCorrectionForm : undefined}
         />
       )}
-      <ListGroup>
-        {canAddRecords && (
-          <ActionRow
-            icon="add-circle-outline"
-            title={t('timesheets:day.addRecords')}
-            hasChevron
-            onPress={openCorrectionForm}
-          />
-        )}
-        {isLocked && <LockRow range={{ from: date, to: date }} />}
-      </ListGroup>
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { expectText, pressText, setUpWorkplace } from './workplace';
@@ -81,4 +83,30 @@ test('tells an employee that nothing has been changed', async () => {
   await renderAudit({ as: workplace.employee });
 
   await expectText('No changes yet');
+});
+
+test('shows the record of a declined correction once, as unchanged', async () => {
+  const { admin, employee, site } = workplace;
+  const record = await employee.scan(site, '2027-01-04T08:00:00Z');
+  const request = await employee.api.post('/corrections', {
+    id: randomUUID(),
+    changes: [{ kind: 'void', recordId: record.id }],
+    reason: 'Scanned by mistake',
+  });
+  await admin.api.post(`/corrections/${request.id}/decision`, { decision: 'reject', note: 'No' });
+  await renderAudit();
+
+  await expectText('Unchanged');
+  expect(screen.getByText('Entry · 4 Jan, 08:00 · Accepted')).toBeOnTheScreen();
+});
+
+test('says when the actor’s account has been purged', async () => {
+  const phone = await workplace.world.createPhone({ owner: workplace.admin });
+  const { items } = await workplace.admin.api.get('/audit');
+  phone.network.replaceResponses('GET /audit', {
+    data: { items: [{ ...items[0], actorName: '' }] },
+  });
+  await renderAudit({ phone });
+
+  await expectText(/^By a former administrator/);
 });
