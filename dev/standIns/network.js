@@ -20,7 +20,8 @@ function settleResponse(config, { status = 200, data, headers }) {
 
 /** The phone's network as an axios adapter: it fails while offline, and can intercept single routes. */
 export function createNetwork({ connectivity, clock }) {
-  const sendToServer = getAdapter(['http', 'xhr']);
+  // Node's adapter would send even loopback requests through the shell's HTTP_PROXY.
+  const sendToServer = (config) => getAdapter(['http', 'xhr'])({ ...config, proxy: false });
   const requests = [];
   const interceptors = new Set();
 

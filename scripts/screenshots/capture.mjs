@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -98,6 +99,8 @@ export async function captureScenario(context, task) {
   const { scenario, size, options, outputDirectory } = task;
   const page = await context.newPage();
   await page.setViewportSize(SIZES[size].viewport);
+  const failurePath = path.join(outputDirectory, `${scenario.name}.failed.png`);
+  await rm(failurePath, { force: true });
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error.message));
 
@@ -122,7 +125,7 @@ export async function captureScenario(context, task) {
     if (pageErrors.length > 0) throw new Error('uncaught exception in the page');
     return picturePaths;
   } catch (error) {
-    await page.screenshot({ path: path.join(outputDirectory, `${scenario.name}.failed.png`) });
+    await page.screenshot({ path: failurePath });
     throw new Error([error.message, ...pageErrors].join('\n'), { cause: error });
   } finally {
     await page.close();

@@ -11,5 +11,10 @@ export function launchChromium() {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic'],
+    // Playwright's own handler exits before the caller has stopped its server and dropped its database.
+    handleSIGINT: false,
+  });
 }

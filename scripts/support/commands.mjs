@@ -50,7 +50,8 @@ export async function runScript(main) {
     await main((cleanup) => cleanups.push(cleanup));
   } catch (error) {
     if (!cleanupResult) {
-      console.error(error instanceof TypeError ? error : error.message);
+      const isProgrammingError = error instanceof TypeError && !error.code;
+      console.error(isProgrammingError ? error : error.message);
       process.exitCode = 1;
     }
   }
