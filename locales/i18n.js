@@ -2,10 +2,13 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 import { DEFAULT_LANGUAGE } from './languages';
+import { tr } from './tr';
 
-export const RESOURCES = { en };
+export const RESOURCES = { en, es, de, tr };
 
 export function createI18n(language = DEFAULT_LANGUAGE) {
   const i18n = createInstance();

@@ -111,7 +111,7 @@ func TestFileIsInTheCallersLanguageAndDialect(t *testing.T) {
 		"en": {"Employee number,Name,", ",90,1.50,", ",No\r\n"},
 		"es": {"Número de empleado;Nombre;", ";90;1,50;", ";No\r\n"},
 		"de": {"Personalnummer;Name;", ";90;1,50;", ";Nein\r\n"},
-		"tr": {"Personel numarası;Ad soyad;", ";90;1,50;", ";Hayır\r\n"},
+		"tr": {"Sicil numarası;Ad soyad;", ";90;1,50;", ";Hayır\r\n"},
 	} {
 		w.Admin.Put("/me/language", map[string]string{"language": language}).RequireStatus(http.StatusNoContent)
 		actual := string(w.Admin.Get("/exports?report=days&format=csv&" + january).Body)
