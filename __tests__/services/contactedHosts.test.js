@@ -1,0 +1,65 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { Socket } from 'node:net';
+
+import { setUpStubPhone } from '../support/stubPhone';
+
+const SOURCE_DIRECTORIES = [
+  'adapters',
+  'app',
+  'components',
+  'constants',
+  'contexts',
+  'hooks',
+  'screens',
+  'services',
+  'stores',
+  'utils',
+];
+
+function findSourceFiles(pattern) {
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true }).map((name) => `${directory}/${name}`),
+  ).filter((path) => path.endsWith('.js') && pattern.test(readFileSync(path, 'utf8')));
+}
+
+describe("the app's source", () => {
+  test('names no host', () => {
+    expect(findSourceFiles(/\b(https?|wss?):\/\/\w/)).toEqual([]);
+  });
+
+  test("opens connections only in the modules that take the server's address", () => {
+    const networkApis = /\bfetch\(|XMLHttpRequest|new WebSocket|'axios'|downloadFileAsync/;
+
+    expect(findSourceFiles(networkApis)).toEqual([
+      'adapters/files.js',
+      'adapters/pushChannel.js',
+      'services/apiClient.js',
+    ]);
+  });
+
+  test("calls no library function that contacts a vendor's service", () => {
+    expect(findSourceFiles(/PushTokenAsync|geocodeAsync|'expo-updates'/i)).toEqual([]);
+  });
+});
+
+describe('the running app', () => {
+  let connectSpy;
+
+  beforeEach(() => {
+    connectSpy = jest.spyOn(Socket.prototype, 'connect');
+  });
+  afterEach(() => connectSpy.mockRestore());
+
+  const rig = setUpStubPhone();
+
+  test('connects only to its server from sign-in to sign-out, even after scanning a URL', async () => {
+    await rig.scan('https://qr.invalid/track');
+    await rig.scan();
+    await rig.launch();
+    await rig.runtime.session.signOut();
+
+    const addresses = connectSpy.mock.calls.map((args) => args.flat()[0]);
+    const origins = new Set(addresses.map(({ host, port }) => `http://${host}:${port}`));
+    expect([...origins]).toEqual([rig.server.apiUrl]);
+  });
+});
