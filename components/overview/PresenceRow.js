@@ -19,7 +19,6 @@ export function PresenceRow({ presence, hasSiteName, isChecked, onToggle }) {
         role: 'checkbox',
         'aria-checked': isChecked,
         trailing: <CheckMark isChecked={isChecked} />,
-        hasChevron: false,
         onPress: onToggle,
       }
     : { onPress: () => router.push(`/admin/person/${person.id}`) };
@@ -32,6 +31,7 @@ export function PresenceRow({ presence, hasSiteName, isChecked, onToggle }) {
         hasSiteName && siteName,
         t('overview:presence.since', { time: formatEntryTime(enteredAt) }),
       )}
+      hasChevron={false}
       {...actionProps}
     />
   );

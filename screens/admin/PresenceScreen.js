@@ -100,22 +100,15 @@ export function PresenceScreen() {
       title={rollCall.isActive ? t('overview:rollCall.title') : t('overview:presence.title')}
       isScrollable={false}
       toolbar={
-        <>
-          {rollCall.isActive && presences.length > 0 && (
-            <RollCallProgress
-              totalCount={presences.length}
-              remainingCount={rollCall.remainingCount}
-              isFiltered={isHidingChecked}
-              onToggleFilter={() => setIsHidingChecked(!isHidingChecked)}
-            />
-          )}
-          <PersonFilters
-            searchText={searchText}
-            onSearchChange={setSearchText}
-            siteId={siteId}
-            onSiteChange={setSiteId}
+        rollCall.isActive &&
+        presences.length > 0 && (
+          <RollCallProgress
+            totalCount={presences.length}
+            remainingCount={rollCall.remainingCount}
+            isFiltered={isHidingChecked}
+            onToggleFilter={() => setIsHidingChecked(!isHidingChecked)}
           />
-        </>
+        )
       }
       footer={renderRollCallButton()}
     >
@@ -130,7 +123,17 @@ export function PresenceScreen() {
             onToggle={rollCall.isActive && (() => rollCall.togglePresence(presence))}
           />
         )}
-        header={query.data && <ListHeader query={query} />}
+        header={
+          <>
+            <PersonFilters
+              searchText={searchText}
+              onSearchChange={setSearchText}
+              siteId={siteId}
+              onSiteChange={setSiteId}
+            />
+            {query.data && <ListHeader query={query} />}
+          </>
+        }
         empty={<Placeholder query={query} search={search} />}
         footer={
           query.data && (

@@ -37,7 +37,7 @@ test('lists only the people of the site chosen on Overview', async () => {
 test('finds a person by employee number', async () => {
   await renderPresence();
   await expectText('Alex Morgan');
-  await fillFields({ 'Find a person': '0042' });
+  await fillFields({ Search: '0042' });
 
   expect(screen.queryByText('Alex Morgan')).not.toBeOnTheScreen();
   expect(screen.getByText('Zoe Quinn')).toBeOnTheScreen();

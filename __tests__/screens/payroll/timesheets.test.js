@@ -28,7 +28,7 @@ test('lists people with problems first', async () => {
 test('finds a person by name', async () => {
   await renderTimesheets();
   await expectText('Alex Morgan');
-  await fillFields({ 'Find a person': 'quinn' });
+  await fillFields({ Search: 'quinn' });
 
   await waitFor(() => expect(screen.queryByText('Alex Morgan')).not.toBeOnTheScreen());
   expect(screen.getByText('Zoe Quinn')).toBeOnTheScreen();
