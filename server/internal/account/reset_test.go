@@ -16,7 +16,7 @@ import (
 
 var mailedCodePattern = regexp.MustCompile(`(?m)^[A-Z2-9]{8}$`)
 
-func startMailServer(t *testing.T) (*testkit.Server, *testkit.User) {
+func startWithMailEnabled(t *testing.T) (*testkit.Server, *testkit.User) {
 	server := testkit.StartServer(t, testkit.EnableMail)
 	return server, server.CreateUser(server.CreateOrganisation())
 }
@@ -38,7 +38,7 @@ func requestMailedCode(server *testkit.Server, email string) string {
 }
 
 func TestMailedCodeSetsANewPassword(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	code := requestMailedCode(server, strings.ToUpper(*user.Email))
 
 	confirmReset(server, *user.Email, code).RequireStatus(http.StatusNoContent)
@@ -47,7 +47,7 @@ func TestMailedCodeSetsANewPassword(t *testing.T) {
 }
 
 func TestResetMailGoesToTheUserInTheirLanguage(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	user.Put("/me/language", api.LanguageRequest{Language: api.LanguageTr}).RequireStatus(http.StatusNoContent)
 
 	requestReset(server, *user.Email).RequireStatus(http.StatusAccepted)
@@ -58,7 +58,7 @@ func TestResetMailGoesToTheUserInTheirLanguage(t *testing.T) {
 }
 
 func TestResetEndsEverySession(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	socket := user.OpenSocket()
 
 	confirmReset(server, *user.Email, requestMailedCode(server, *user.Email)).RequireStatus(http.StatusNoContent)
@@ -68,7 +68,7 @@ func TestResetEndsEverySession(t *testing.T) {
 }
 
 func TestResetKeepsTheDevice(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 
 	confirmReset(server, *user.Email, requestMailedCode(server, *user.Email)).RequireStatus(http.StatusNoContent)
 
@@ -76,7 +76,7 @@ func TestResetKeepsTheDevice(t *testing.T) {
 }
 
 func TestResetEndsASignInLockout(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	failLogins(server, *user.Email, 10)
 
 	confirmReset(server, *user.Email, requestMailedCode(server, *user.Email)).RequireStatus(http.StatusNoContent)
@@ -85,7 +85,7 @@ func TestResetEndsASignInLockout(t *testing.T) {
 }
 
 func TestResetRequestAnswersAnUnknownAddressLikeAKnownOne(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 
 	expected := requestReset(server, *user.Email).RequireStatus(http.StatusAccepted)
 	actual := requestReset(server, unknownEmail).RequireStatus(http.StatusAccepted)
@@ -95,7 +95,7 @@ func TestResetRequestAnswersAnUnknownAddressLikeAKnownOne(t *testing.T) {
 }
 
 func TestResetConfirmationAnswersAnUnknownAddressLikeAWrongCode(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 
 	expected := confirmReset(server, *user.Email, wrongCode).RequireError(api.ErrorCodeInvalidCode)
 	actual := confirmReset(server, unknownEmail, wrongCode).RequireError(api.ErrorCodeInvalidCode)
@@ -104,7 +104,7 @@ func TestResetConfirmationAnswersAnUnknownAddressLikeAWrongCode(t *testing.T) {
 }
 
 func TestResetRequestsSendAtMostThreeMailsAnHour(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	instances := []*testkit.Server{server, server.StartInstance()}
 
 	actual := testkit.CountOutcomes(20, func(index int) *testkit.Response { return requestReset(instances[index%2], *user.Email) })
@@ -114,7 +114,7 @@ func TestResetRequestsSendAtMostThreeMailsAnHour(t *testing.T) {
 }
 
 func TestLastMailedCodeStaysValidWhileMailIsSuppressed(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	testkit.CountOutcomes(3, func(int) *testkit.Response { return requestReset(server, *user.Email) })
 	server.Clock.Advance(59 * time.Minute)
 
@@ -130,7 +130,7 @@ func TestResetRequestReportsThatMailIsNotConfigured(t *testing.T) {
 }
 
 func TestMailedCodeExpiresAfterAnHour(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	code := requestMailedCode(server, *user.Email)
 
 	server.Clock.Advance(time.Hour)
@@ -139,7 +139,7 @@ func TestMailedCodeExpiresAfterAnHour(t *testing.T) {
 }
 
 func TestIssuedCodeSurvivesARequestForMail(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	code := server.CreateAdmin(model.Organisation{ID: user.OrgID}).IssueCode("reset", user.ID)
 
 	requestReset(server, *user.Email).RequireStatus(http.StatusAccepted)
@@ -148,7 +148,7 @@ func TestIssuedCodeSurvivesARequestForMail(t *testing.T) {
 }
 
 func TestResetCodeWorksOnceAcrossInstances(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	instances := []*testkit.Server{server, server.StartInstance()}
 	code := requestMailedCode(server, *user.Email)
 
@@ -172,7 +172,7 @@ func TestResetRefusesATransferCode(t *testing.T) {
 }
 
 func TestResetLocksOutAfterFiveWrongCodes(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	instances := []*testkit.Server{server, server.StartInstance()}
 	code := requestMailedCode(server, *user.Email)
 
@@ -183,7 +183,7 @@ func TestResetLocksOutAfterFiveWrongCodes(t *testing.T) {
 }
 
 func TestResetWithAnOverlongPasswordKeepsTheCode(t *testing.T) {
-	server, user := startMailServer(t)
+	server, user := startWithMailEnabled(t)
 	request := api.PasswordResetConfirmation{Email: *user.Email, Code: requestMailedCode(server, *user.Email), NewPassword: strings.Repeat("ş", 37)}
 
 	server.NewClient("").Post("/auth/password-reset/confirm", request).RequireInvalidField("newPassword")

@@ -5,7 +5,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -87,9 +86,9 @@ func TestLoginFailsIfThePasswordChangesWhileItIsVerified(t *testing.T) {
 	require.NoError(t, passwordChange.Exec("UPDATE users SET password_hash = 'other' WHERE id = ?", workplace.Employee.ID).Error)
 	responses := make(chan *testkit.Response, 1)
 	go func() { responses <- workplace.Login(*workplace.Employee.Email, testkit.Password) }()
-	require.Eventually(t, func() bool {
+	testkit.WaitUntil(t, func() bool {
 		return workplace.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == 1
-	}, testkit.WaitTimeout, 10*time.Millisecond)
+	})
 
 	require.NoError(t, passwordChange.Commit().Error)
 

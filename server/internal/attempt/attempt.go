@@ -66,13 +66,13 @@ type counterRow struct {
 // Guard runs check unless one of counters is locked out. A check fails by returning an *apperror.Error; any other
 // error is the server's and is not counted. The failure that reaches a limit is answered with too_many_attempts.
 //
-// The attempt is counted before check runs and refunded afterwards, so concurrent attempts cannot exceed a limit.
+// The attempt is counted before check runs and subtracted after a success, so concurrent attempts cannot exceed a limit.
 func (l *Limiter) Guard(ctx context.Context, counters []Counter, check func() error) error {
 	var lockedUntil time.Time
 	for index, counter := range counters {
-		row, err := l.increment(ctx, counter)
+		row, err := l.incrementCounter(ctx, counter)
 		if err != nil {
-			return errors.Join(err, l.refund(ctx, counters[:index]))
+			return errors.Join(err, l.decrementCounters(ctx, counters[:index]))
 		}
 		if row.FailureCount >= counter.limit.MaxFailures && row.ExpiresAt.After(lockedUntil) {
 			lockedUntil = row.ExpiresAt
@@ -80,7 +80,7 @@ func (l *Limiter) Guard(ctx context.Context, counters []Counter, check func() er
 	}
 	err := check()
 	if _, isFailure := errors.AsType[*apperror.Error](err); !isFailure {
-		return errors.Join(err, l.refund(ctx, counters))
+		return errors.Join(err, l.decrementCounters(ctx, counters))
 	}
 	if !lockedUntil.IsZero() {
 		return l.newLockoutError(lockedUntil)
@@ -90,7 +90,7 @@ func (l *Limiter) Guard(ctx context.Context, counters []Counter, check func() er
 
 // Consume counts one use of counter, or returns too_many_attempts. It limits requests that cannot fail.
 func (l *Limiter) Consume(ctx context.Context, counter Counter) error {
-	_, err := l.increment(ctx, counter)
+	_, err := l.incrementCounter(ctx, counter)
 	return err
 }
 
@@ -128,7 +128,7 @@ const incrementStatement = `
 	WHERE counter.expires_at <= @now OR counter.failure_count < @maxFailures
 	RETURNING failure_count, expires_at`
 
-func (l *Limiter) increment(ctx context.Context, counter Counter) (counterRow, error) {
+func (l *Limiter) incrementCounter(ctx context.Context, counter Counter) (counterRow, error) {
 	db, now := l.db.WithContext(ctx), l.clock.Now()
 	var row counterRow
 	result := db.Raw(incrementStatement, map[string]any{
@@ -149,19 +149,19 @@ func (l *Limiter) increment(ctx context.Context, counter Counter) (counterRow, e
 		return row, fmt.Errorf("read %s lockout: %w", counter.limit.Name, err)
 	}
 	if lockoutEnd == nil {
-		// A concurrent attempt held the last count and has been refunded since.
+		// A concurrent attempt held the last count and has subtracted it since.
 		return row, l.newLockoutError(now.Add(time.Second))
 	}
 	return row, l.newLockoutError(*lockoutEnd)
 }
 
-// refund also runs after the client has disconnected, which must not turn a valid attempt into a failure.
-func (l *Limiter) refund(ctx context.Context, counters []Counter) error {
+// decrementCounters also runs after the client has disconnected, which must not turn a valid attempt into a failure.
+func (l *Limiter) decrementCounters(ctx context.Context, counters []Counter) error {
 	for _, counter := range counters {
 		err := l.db.WithContext(context.WithoutCancel(ctx)).
 			Exec("UPDATE attempt_counters SET failure_count = failure_count - 1 WHERE key = ? AND failure_count > 0", counter.key).Error
 		if err != nil {
-			return fmt.Errorf("refund %s attempt: %w", counter.limit.Name, err)
+			return fmt.Errorf("decrement %s counter: %w", counter.limit.Name, err)
 		}
 	}
 	return nil

@@ -85,7 +85,7 @@ func TestServerErrorsAreNotCounted(t *testing.T) {
 	assert.ErrorIs(t, startFixture(t).runAttempts(5, errDatabase, limit.NewCounter("a")), errDatabase)
 }
 
-func TestAttemptIsRefundedAfterTheClientDisconnects(t *testing.T) {
+func TestAttemptIsNotCountedAfterTheClientDisconnects(t *testing.T) {
 	f := startFixture(t)
 	ctx, cancel := context.WithCancel(t.Context())
 

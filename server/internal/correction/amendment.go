@@ -14,7 +14,7 @@ import (
 	"shiftmark/server/internal/record"
 )
 
-// amendRequest approves the request input.ReplacesID with input.Changes in place of the changes that it asked for.
+// amendRequest approves the request input.ReplacesID with input.Changes instead of the changes that it asked for.
 func (s *Service) amendRequest(ctx context.Context, admin auth.Principal, userID string, input api.DirectCorrection) (api.Correction, error) {
 	id, note := *input.ReplacesID, strings.TrimSpace(input.Reason)
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

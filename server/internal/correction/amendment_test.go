@@ -15,7 +15,7 @@ import (
 func postAmendment(workplace testkit.Workplace, request api.Correction, localTime string) *testkit.Response {
 	return workplace.Admin.Post("/people/"+workplace.Employee.ID+"/corrections", api.DirectCorrection{
 		ID: uuid.NewString(), ReplacesID: &request.ID, Reason: "Seen at nine",
-		Changes: []api.Change{newAddition(workplace, api.RecordTypeEntry, localTime)},
+		Changes: []api.Change{workplace.NewAddition(api.RecordTypeEntry, localTime)},
 	})
 }
 

@@ -24,8 +24,8 @@ type edit struct {
 	summary api.ChangeSummary
 	// original is the record that the change named, as it was. It is nil for an added record.
 	original *model.Record
-	// placedID is the record whose time or type the change set, if any.
-	placedID string
+	// assignedID is the record whose time or type the change set, if any.
+	assignedID string
 }
 
 func (e editor) applyChange(tx *gorm.DB, change api.Change) (edit, error) {
@@ -52,7 +52,7 @@ func (e editor) applyChange(tx *gorm.DB, change api.Change) (edit, error) {
 		if change.Type == nil {
 			return edit{}, newMissingFieldError(change, "type")
 		}
-		result.summary.Type, result.placedID = *change.Type, original.ID
+		result.summary.Type, result.assignedID = *change.Type, original.ID
 		err = record.FixType(tx, original, *change.Type)
 	default:
 		result.summary.OriginalScannedAt = new(original.GetLocalTime())
@@ -97,9 +97,9 @@ func (e editor) insertManualRecord(tx *gorm.DB, site *model.Site, result *edit) 
 	if scannedAt.After(e.approval.DecidedAt) {
 		return apperror.New(api.ErrorCodeFutureTime, "%s is in the future", scannedAt.Format(time.RFC3339)).WithField("localTime")
 	}
-	result.summary.ScannedAt, result.placedID = scannedAt, uuid.NewString()
+	result.summary.ScannedAt, result.assignedID = scannedAt, uuid.NewString()
 	return tx.Create(&model.Record{
-		ID: result.placedID, OrgID: e.orgID, UserID: e.userID, SiteID: &site.ID, IsManual: true,
+		ID: result.assignedID, OrgID: e.orgID, UserID: e.userID, SiteID: &site.ID, IsManual: true,
 		ScannedAt: scannedAt, UTCOffsetSec: timezone.GetOffset(scannedAt), ReceivedAt: e.approval.DecidedAt,
 		ServerStatus: api.ServerStatusAccepted, FixedType: &result.summary.Type,
 		ReviewedAt: &e.approval.DecidedAt, ReviewedBy: &e.approval.AdminID, Note: e.approval.Note,

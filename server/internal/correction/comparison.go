@@ -27,7 +27,7 @@ func compareDays(before, after []timesheet.Shift, now time.Time) []api.DayChange
 
 func indexDays(shifts []timesheet.Shift, now time.Time) map[time.Time]timesheet.Day {
 	daysByDate := map[time.Time]timesheet.Day{}
-	for _, day := range timesheet.SummarizeDays(shifts, now) {
+	for _, day := range timesheet.SummariseDays(shifts, now) {
 		daysByDate[day.Date] = day
 	}
 	return daysByDate

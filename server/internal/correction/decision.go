@@ -24,15 +24,15 @@ func (s *Service) Decide(ctx context.Context, admin auth.Principal, id string, d
 		if err := record.LockTimeForAdmin(tx, admin, request.UserID); err != nil {
 			return err
 		}
-		answer, status := s.approve, api.CorrectionStatusApproved
+		applyDecision, status := s.approveRequest, api.CorrectionStatusApproved
 		if decision.Decision == api.DecisionReject {
-			answer, status = decline, api.CorrectionStatusDeclined
+			applyDecision, status = declineRequest, api.CorrectionStatusDeclined
 		}
 		columns := model.Correction{Status: status, DecidedBy: &admin.UserID, DecidedAt: new(s.clock.Now()), Note: decision.Note}
 		if err := closeRequest(tx, id, columns); err != nil {
 			return err
 		}
-		if err := answer(tx, admin, request.Correction, decision.Note); err != nil {
+		if err := applyDecision(tx, admin, request.Correction, decision.Note); err != nil {
 			return err
 		}
 		return event.PublishToUsers(tx, api.EventTypeCorrectionDecided, request.UserID)
@@ -74,7 +74,7 @@ func closeRequest(tx *gorm.DB, id string, columns model.Correction) error {
 	return result.Error
 }
 
-func (s *Service) approve(tx *gorm.DB, admin auth.Principal, request model.Correction, note *string) error {
+func (s *Service) approveRequest(tx *gorm.DB, admin auth.Principal, request model.Correction, note *string) error {
 	if note == nil || *note == "" {
 		note = &request.Reason
 	}
@@ -82,7 +82,7 @@ func (s *Service) approve(tx *gorm.DB, admin auth.Principal, request model.Corre
 	return err
 }
 
-func decline(tx *gorm.DB, admin auth.Principal, request model.Correction, note *string) error {
+func declineRequest(tx *gorm.DB, admin auth.Principal, request model.Correction, note *string) error {
 	var recordIDs []string
 	for _, change := range listChanges(request) {
 		if change.RecordID != nil {
@@ -95,5 +95,5 @@ func decline(tx *gorm.DB, admin auth.Principal, request model.Correction, note *
 	}
 	entry := audit.NewEntry(admin, api.AuditActionCorrectionDeclined)
 	entry.SubjectID, entry.Note = request.UserID, note
-	return record.ReportChange(tx, entry, rows, rows)
+	return record.AuditAndPublish(tx, entry, rows, rows)
 }

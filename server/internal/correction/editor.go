@@ -60,13 +60,13 @@ func (e editor) applyAudited(tx *gorm.DB, changes []api.Change, action api.Audit
 		return result, err
 	}
 	entry := audit.Entry{OrgID: e.orgID, ActorID: e.approval.AdminID, SubjectID: e.userID, Action: action, Note: e.approval.Note}
-	return result, record.ReportChange(tx, entry, result.recordsBefore, result.recordsAfter)
+	return result, record.AuditAndPublish(tx, entry, result.recordsBefore, result.recordsAfter)
 }
 
 // applyChanges writes changes in order and re-derives the person's time. The caller must hold ledger.LockUser.
 func (e editor) applyChanges(tx *gorm.DB, changes []api.Change) (outcome, error) {
 	var result outcome
-	var touchedIDs, placedIDs []string
+	var touchedIDs, assignedIDs []string
 	changedFrom := e.approval.DecidedAt
 	for index, change := range changes {
 		edit, err := e.applyChange(tx, change)
@@ -78,13 +78,13 @@ func (e editor) applyChanges(tx *gorm.DB, changes []api.Change) (outcome, error)
 			result.recordsBefore, touchedIDs = append(result.recordsBefore, *original), append(touchedIDs, original.ID)
 			changedFrom = getEarlier(changedFrom, original.ScannedAt)
 		}
-		if edit.placedID != "" {
-			placedIDs = append(placedIDs, edit.placedID)
+		if edit.assignedID != "" {
+			assignedIDs = append(assignedIDs, edit.assignedID)
 		}
 		changedFrom = getEarlier(changedFrom, edit.summary.ScannedAt)
 	}
 
-	days, err := e.rederive(tx, changedFrom, placedIDs)
+	days, err := e.rederiveDays(tx, changedFrom, assignedIDs)
 	if err != nil {
 		return result, err
 	}
@@ -92,12 +92,12 @@ func (e editor) applyChanges(tx *gorm.DB, changes []api.Change) (outcome, error)
 	if len(days) > 0 {
 		result.workDate = days[0].Date.Time
 	}
-	result.recordsAfter, err = loadRecords(tx, e.userID, slices.Concat(touchedIDs, placedIDs))
+	result.recordsAfter, err = loadRecords(tx, e.userID, slices.Concat(touchedIDs, assignedIDs))
 	return result, err
 }
 
-// rederive updates the person's shifts and returns the days that changed.
-func (e editor) rederive(tx *gorm.DB, changedFrom time.Time, placedIDs []string) ([]api.DayChange, error) {
+// rederiveDays updates the person's shifts and returns the days that changed.
+func (e editor) rederiveDays(tx *gorm.DB, changedFrom time.Time, assignedIDs []string) ([]api.DayChange, error) {
 	// A changed record can be the exit of the previous day's shift, in an offset up to a day from UTC.
 	fromDate := timesheet.GetLocalDate(changedFrom.UTC()).AddDate(0, 0, -2)
 	before, err := ledger.LoadShifts(tx, e.userID, fromDate)
@@ -107,22 +107,22 @@ func (e editor) rederive(tx *gorm.DB, changedFrom time.Time, placedIDs []string)
 	if err := ledger.Rederive(tx, e.userID, changedFrom); err != nil {
 		return nil, err
 	}
-	if err := e.approveLongShifts(tx, changedFrom, placedIDs); err != nil {
+	if err := e.approveLongShifts(tx, changedFrom, assignedIDs); err != nil {
 		return nil, err
 	}
 	after, err := ledger.LoadShifts(tx, e.userID, fromDate)
 	return compareDays(before, after, e.approval.DecidedAt), err
 }
 
-// approveLongShifts approves the length of each long shift whose entry or exit the correction placed, since the
+// approveLongShifts approves the length of each long shift whose entry or exit the correction set, since the
 // administrator sees that length in the preview. A long shift that merely results from re-pairing stays pending.
-func (e editor) approveLongShifts(tx *gorm.DB, changedFrom time.Time, placedIDs []string) error {
+func (e editor) approveLongShifts(tx *gorm.DB, changedFrom time.Time, assignedIDs []string) error {
 	result := tx.Exec(`
 		UPDATE records AS exits SET long_shift_approved = true
-		FROM records AS placed
-		JOIN shifts ON shifts.user_id = placed.user_id AND shifts.work_date = placed.work_date
-			AND placed.scanned_at IN (shifts.entry_at, shifts.exit_at)
-		WHERE placed.id IN ? AND exits.user_id = shifts.user_id AND exits.scanned_at = shifts.exit_at AND exits.is_long_shift`, placedIDs)
+		FROM records AS assigned
+		JOIN shifts ON shifts.user_id = assigned.user_id AND shifts.work_date = assigned.work_date
+			AND assigned.scanned_at IN (shifts.entry_at, shifts.exit_at)
+		WHERE assigned.id IN ? AND exits.user_id = shifts.user_id AND exits.scanned_at = shifts.exit_at AND exits.is_long_shift`, assignedIDs)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}

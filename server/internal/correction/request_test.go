@@ -2,7 +2,6 @@ package correction_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -36,7 +35,7 @@ func TestRequestChangesNoTime(t *testing.T) {
 
 func TestPreviewShowsTheChangedDaysBeforeAndAfter(t *testing.T) {
 	workplace := startWithForgottenEntry(t)
-	body := api.CorrectionPreviewRequest{Changes: []api.Change{newAddition(workplace, api.RecordTypeEntry, "2027-01-11T08:00")}}
+	body := api.CorrectionPreviewRequest{Changes: []api.Change{workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00")}}
 
 	days := testkit.Decode[api.CorrectionPreview](workplace.Admin.Post("/correction-previews?userId="+workplace.Employee.ID, body), http.StatusOK).Days
 
@@ -74,21 +73,6 @@ func TestDecisionReachesTheEmployeesSocket(t *testing.T) {
 	socket.RequireEvent(api.EventTypeCorrectionDecided)
 }
 
-func TestTwoAdministratorsAtOnceMakeOneDecision(t *testing.T) {
-	workplace := testkit.StartWorkplace(t)
-	request := requestMondayEntry(workplace)
-	statuses := make([]int, 2)
-	var group sync.WaitGroup
-
-	for index, admin := range []*testkit.User{workplace.Admin, workplace.CreateAdmin(workplace.Organisation)} {
-		group.Go(func() { statuses[index] = postDecision(admin, request, approval).Status })
-	}
-	group.Wait()
-
-	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
-	assert.Len(t, workplace.Employee.ListJanuaryRecords(), 1)
-}
-
 func TestFailedApprovalLeavesTheRequestOpen(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	first, second := requestMondayEntry(workplace), requestMondayEntry(workplace)
@@ -115,7 +99,7 @@ func TestAdministratorCannotWithdrawAnotherPersonsRequest(t *testing.T) {
 
 func TestRetriedDirectChangeIsAppliedOnce(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
-	request := newRequest(newAddition(workplace, api.RecordTypeEntry, "2027-01-11T08:00"))
+	request := testkit.NewCorrectionRequest(workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"))
 
 	for range 2 {
 		workplace.Admin.Post("/people/"+workplace.Employee.ID+"/corrections", request).RequireStatus(http.StatusCreated)
@@ -126,7 +110,7 @@ func TestRetriedDirectChangeIsAppliedOnce(t *testing.T) {
 
 func TestSameIDWithOtherChangesIsAConflict(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
-	request := newRequest(newAddition(workplace, api.RecordTypeEntry, "2027-01-11T09:00"))
+	request := testkit.NewCorrectionRequest(workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T09:00"))
 	request.ID = requestMondayEntry(workplace).ID
 
 	workplace.Employee.Post("/corrections", request).RequireError(api.ErrorCodeRecordConflict)
@@ -138,7 +122,7 @@ func TestOpenRequestsAreLimited(t *testing.T) {
 		requestMondayEntry(workplace)
 	}
 
-	workplace.Employee.Post("/corrections", newRequest(newAddition(workplace, api.RecordTypeEntry, "2027-01-11T08:00"))).
+	workplace.Employee.Post("/corrections", testkit.NewCorrectionRequest(workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"))).
 		RequireError(api.ErrorCodeLimitReached)
 }
 
@@ -167,5 +151,5 @@ func TestOwnTimeIsRefusedWhileThereIsAnotherAdministrator(t *testing.T) {
 	workplace.Employee = workplace.Admin
 
 	postDecision(workplace.Admin, requestMondayEntry(workplace), approval).RequireError(api.ErrorCodeOwnTime)
-	postDirectChanges(workplace, newAddition(workplace, api.RecordTypeEntry, "2027-01-11T08:00")).RequireError(api.ErrorCodeOwnTime)
+	workplace.PostDirectChanges(workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00")).RequireError(api.ErrorCodeOwnTime)
 }

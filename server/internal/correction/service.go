@@ -60,7 +60,7 @@ func (s *Service) Request(ctx context.Context, principal auth.Principal, request
 	})
 }
 
-// Apply changes a person's time, without a request or in place of the one that input.ReplacesID names.
+// Apply changes a person's time, without a request or instead of the one that input.ReplacesID names.
 func (s *Service) Apply(ctx context.Context, admin auth.Principal, userID string, input api.DirectCorrection) (api.Correction, error) {
 	if _, err := auth.FindAccessibleUser(s.db.WithContext(ctx), admin, userID); err != nil {
 		return api.Correction{}, err
@@ -83,9 +83,9 @@ func (s *Service) Apply(ctx context.Context, admin auth.Principal, userID string
 	})
 }
 
-// createOnce stores the correction that complete fills in, or returns the stored one if request is a retry.
+// createOnce stores the correction that populateRow fills in, or returns the stored one if request is a retry.
 func (s *Service) createOnce(ctx context.Context, principal auth.Principal, userID string, request api.CorrectionRequest,
-	complete func(*gorm.DB, *model.Correction) error,
+	populateRow func(*gorm.DB, *model.Correction) error,
 ) (api.Correction, error) {
 	row := model.Correction{
 		ID: request.ID, OrgID: principal.OrgID, UserID: userID, Reason: strings.TrimSpace(request.Reason), CreatedAt: s.clock.Now(),
@@ -102,7 +102,7 @@ func (s *Service) createOnce(ctx context.Context, principal auth.Principal, user
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
 		}
-		if err := complete(tx, &row); err != nil {
+		if err := populateRow(tx, &row); err != nil {
 			return err
 		}
 		return tx.Create(&row).Error

@@ -70,7 +70,7 @@ func (s *Service) Start(ctx context.Context, principal auth.Principal, siteID st
 		}
 		entry := audit.NewEntry(principal, api.AuditActionDisplayStarted)
 		entry.After = auditedDisplay{Name: display.Name, SiteName: displayedSite.Name}
-		if err := announceChange(tx, entry); err != nil {
+		if err := auditAndPublish(tx, entry); err != nil {
 			return err
 		}
 		return auth.EndSession(tx, principal)
@@ -120,12 +120,12 @@ func (s *Service) Revoke(ctx context.Context, principal auth.Principal, displayI
 		}
 		entry := audit.NewEntry(principal, api.AuditActionDisplayRevoked)
 		entry.Before = revoked
-		return announceChange(tx, entry)
+		return auditAndPublish(tx, entry)
 	})
 }
 
-// announceChange appends entry and tells the administrators, who alone see displays.
-func announceChange(tx *gorm.DB, entry audit.Entry) error {
+// auditAndPublish appends entry and tells the administrators, who alone see displays.
+func auditAndPublish(tx *gorm.DB, entry audit.Entry) error {
 	if err := audit.Append(tx, entry); err != nil {
 		return err
 	}

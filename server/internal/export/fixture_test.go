@@ -100,17 +100,9 @@ func toMinutes(t *testing.T, totals api.TimeTotals) minutes {
 
 // pairRecords computes the time as History does, with the default maxShiftHours.
 func pairRecords(records []api.Record, now time.Time) minutes {
-	shifts, _ := timesheet.PairRecords(paging.MapRows(records, func(record api.Record) timesheet.Record {
-		input := timesheet.Record{
-			ScannedAt: record.ScannedAt, ServerStatus: record.ServerStatus, IsVoided: record.IsVoided, LongShiftApproved: record.LongShiftApproved,
-		}
-		if record.FixedType != nil {
-			input.FixedType = *record.FixedType
-		}
-		return input
-	}), 13)
+	shifts, _ := timesheet.PairRecords(paging.MapRows(records, testkit.ToPairingRecord), 13)
 	var sum minutes
-	for _, day := range timesheet.SummarizeDays(shifts, now) {
+	for _, day := range timesheet.SummariseDays(shifts, now) {
 		sum.regular += day.WorkedMinutes
 		sum.pending += day.PendingMinutes
 	}

@@ -2,12 +2,9 @@ package export_test
 
 import (
 	"net/http"
-	"slices"
-	"sync"
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"shiftmark/server/api"
@@ -16,17 +13,13 @@ import (
 )
 
 func requestCorrection(w testkit.Workplace, change api.Change) (correctionID string) {
-	request := api.CorrectionRequest{ID: uuid.NewString(), Changes: []api.Change{change}, Reason: "Forgot to scan"}
+	request := testkit.NewCorrectionRequest(change)
 	w.Employee.Post("/corrections", request).RequireStatus(http.StatusCreated)
 	return request.ID
 }
 
 func approveCorrection(admin *testkit.User, correctionID string) *testkit.Response {
 	return admin.Post("/corrections/"+correctionID+"/decision", api.CorrectionDecision{Decision: api.DecisionAccept})
-}
-
-func newAddition(w testkit.Workplace, recordType api.RecordType, localTime string) api.Change {
-	return api.Change{Kind: api.ChangeKindAdd, SiteID: &w.Site.ID, Type: &recordType, LocalTime: &localTime}
 }
 
 // startWithForgottenEntry returns a week of 08:00 to 17:00 without Monday's entry.
@@ -47,7 +40,7 @@ func TestForgottenEntryLeavesTheNightsPending(t *testing.T) {
 func TestOneCorrectionRepairsTheWeek(t *testing.T) {
 	w := startWithForgottenEntry(t)
 
-	approveCorrection(w.Admin, requestCorrection(w, newAddition(w, api.RecordTypeEntry, "2027-01-11T08:00"))).RequireStatus(http.StatusOK)
+	approveCorrection(w.Admin, requestCorrection(w, w.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"))).RequireStatus(http.StatusOK)
 
 	assertEverywhere(t, w, january, minutes{regular: 2400, overtime: 300})
 }
@@ -134,24 +127,19 @@ func TestQueuedShiftOfALockedDayCountsOnlyAfterReopening(t *testing.T) {
 
 	w.ReopenFrom("2027-01-11").RequireStatus(http.StatusOK)
 	for _, record := range records {
-		w.Admin.Post("/records/"+record.ID+"/review", api.ReviewRequest{Decision: api.DecisionAccept}).RequireStatus(http.StatusOK)
+		w.Admin.PostReview(record.ID, api.DecisionAccept).RequireStatus(http.StatusOK)
 	}
 	assertEverywhere(t, w, january, minutes{regular: 420})
 }
 
 func TestTwoSimultaneousApprovalsApplyOnce(t *testing.T) {
 	w := startWithForgottenEntry(t)
-	correctionID := requestCorrection(w, newAddition(w, api.RecordTypeEntry, "2027-01-11T08:00"))
-	responses := make([]*testkit.Response, 2)
-	var group sync.WaitGroup
-	for index, admin := range []*testkit.User{w.Admin, w.CreateAdmin(w.Organisation)} {
-		group.Go(func() { responses[index] = approveCorrection(admin, correctionID) })
-	}
-	group.Wait()
+	correctionID := requestCorrection(w, w.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"))
+	admins := []*testkit.User{w.Admin, w.CreateAdmin(w.Organisation)}
 
-	slices.SortFunc(responses, func(a, b *testkit.Response) int { return a.Status - b.Status })
-	responses[0].RequireStatus(http.StatusOK)
-	responses[1].RequireError(api.ErrorCodeAlreadyDecided)
+	actual := testkit.CountOutcomes(2, func(index int) *testkit.Response { return approveCorrection(admins[index], correctionID) })
+
+	assert.Equal(t, map[string]int{"ok": 1, "already_decided": 1}, actual)
 	assertEverywhere(t, w, january, minutes{regular: 2400, overtime: 300})
 }
 

@@ -74,9 +74,10 @@ func writeRecords(snapshot *report.Snapshot, target document) error {
 
 func readRecords(snapshot *report.Snapshot, people []report.Person, visit func(*recordRow) error) error {
 	selection := snapshot.Selection
+	earliestScan, latestScan := ledger.GetScanTimeBounds(selection.From, selection.To)
 	rows, err := snapshot.DB.Raw(selectRecords, map[string]any{
 		"userIDs": report.CollectIDs(people), "siteID": selection.SiteID, "from": selection.From, "to": selection.To,
-		"earliestScan": selection.From.AddDate(0, 0, -1), "latestScan": selection.To.AddDate(0, 0, 3),
+		"earliestScan": earliestScan, "latestScan": latestScan,
 	}).Rows()
 	if err != nil {
 		return err

@@ -17,12 +17,13 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"shiftmark/server/internal/apperror"
+	"shiftmark/server/internal/rosterfile"
 )
 
 const (
 	maxJSONBodyBytes = 64 << 10
-	// maxMultipartBodyBytes is the 5 MiB limit of an uploaded file plus room for the multipart framing.
-	maxMultipartBodyBytes = 5<<20 + 64<<10
+	// maxMultipartBodyBytes is the limit of an uploaded file plus room for the multipart framing.
+	maxMultipartBodyBytes = rosterfile.MaxFileBytes + 64<<10
 	invalidTextMessage    = "must be valid UTF-8 without NUL characters"
 )
 

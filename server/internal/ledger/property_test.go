@@ -9,7 +9,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
@@ -51,16 +50,7 @@ func drawScanTimes(t *rapid.T) []time.Time {
 // requireStoredStateMatchesPairing compares what the ledger maintained step by step with one pairing of all records.
 func requireStoredStateMatchesPairing(t *rapid.T, workplace testkit.Workplace, user *testkit.User) {
 	stored := user.ListJanuaryRecords()
-	records := make([]timesheet.Record, len(stored))
-	for index, record := range stored {
-		records[index] = timesheet.Record{
-			ScannedAt: record.ScannedAt, SiteID: *record.SiteID, ServerStatus: record.ServerStatus, IsVoided: record.IsVoided,
-			LongShiftApproved: record.LongShiftApproved,
-		}
-		if record.FixedType != nil {
-			records[index].FixedType = *record.FixedType
-		}
-	}
+	records := paging.MapRows(stored, testkit.ToPairingRecord)
 	expectedShifts, expectedDerivations := timesheet.PairRecords(records, workplace.Organisation.MaxShiftHours)
 
 	actualShifts, err := ledger.LoadShifts(workplace.DB, user.ID, time.Time{})
@@ -105,7 +95,7 @@ func TestRejectionChangesNoOtherTypeWheneverTheLaterScansArrive(t *testing.T) {
 			user.Upload(user.NewScan(workplace.Site, scannedAt))
 		}
 		flagged := user.Upload(user.NewScan(workplace.Site, scanTimes[flaggedIndex], testkit.WeakenLocation))
-		workplace.Admin.Post("/records/"+flagged.ID+"/review", api.ReviewRequest{Decision: api.DecisionReject}).RequireStatus(http.StatusOK)
+		workplace.Admin.PostReview(flagged.ID, api.DecisionReject).RequireStatus(http.StatusOK)
 
 		for _, scannedAt := range rapid.Permutation(scanTimes[flaggedIndex+1:]).Draw(t, "arrivals") {
 			user.Upload(user.NewScan(workplace.Site, scannedAt))
@@ -121,21 +111,34 @@ func TestRejectionChangesNoOtherTypeWheneverTheLaterScansArrive(t *testing.T) {
 }
 
 func TestShiftsFollowAnySequenceOfScansReviewsAndCorrections(t *testing.T) {
-	workplace := testkit.StartWorkplace(t, func(site *model.Site) { site.TimeZone = "Pacific/Kiritimati" })
-	sites := []model.Site{workplace.Site, workplace.CreateSite(workplace.Organisation, func(site *model.Site) { site.TimeZone = "Pacific/Honolulu" })}
+	workplace := testkit.StartWorkplace(t)
+	sites := createSitesAcrossTheDateLine(workplace)
 	workplace.Clock.Set(uploadTime)
 	rapid.Check(t, func(t *rapid.T) {
 		user := workplace.CreateUser(workplace.Organisation)
 		for _, scannedAt := range rapid.Permutation(drawScanTimes(t)).Draw(t, "arrivals") {
-			accuracyM := rapid.SampledFrom([]float64{10, 10, 210}).Draw(t, "accuracyM")
-			user.Upload(user.NewScan(rapid.SampledFrom(sites).Draw(t, "site"), scannedAt, func(upload *api.RecordUpload) { upload.AccuracyM = accuracyM }))
-
-			target := rapid.SampledFrom(user.ListJanuaryRecords()).Draw(t, "target")
-			require.Less(t, sendDrawnChange(t, workplace.Admin, target).Status, http.StatusInternalServerError)
+			uploadAndChange(t, workplace.Admin, user, sites, scannedAt)
 
 			requireStoredStateMatchesPairing(t, workplace, user)
 		}
 	})
+}
+
+// createSitesAcrossTheDateLine returns two sites whose local dates always differ.
+func createSitesAcrossTheDateLine(workplace testkit.Workplace) []model.Site {
+	return paging.MapRows([]string{"Pacific/Kiritimati", "Pacific/Honolulu"}, func(timeZone string) model.Site {
+		return workplace.CreateSite(workplace.Organisation, func(site *model.Site) { site.TimeZone = timeZone })
+	})
+}
+
+// uploadAndChange uploads a scan, which may be flagged, and then reviews or corrects one of the user's records.
+func uploadAndChange(t *rapid.T, admin, user *testkit.User, sites []model.Site, scannedAt time.Time) {
+	accuracyM := rapid.SampledFrom([]float64{10, 10, 210}).Draw(t, "accuracyM")
+	site := rapid.SampledFrom(sites).Draw(t, "site")
+	user.Upload(user.NewScan(site, scannedAt, func(upload *api.RecordUpload) { upload.AccuracyM = accuracyM }))
+
+	target := rapid.SampledFrom(user.ListJanuaryRecords()).Draw(t, "target")
+	require.Less(t, sendDrawnChange(t, admin, target).Status, http.StatusInternalServerError)
 }
 
 // sendDrawnChange sends a review or a correction of target, which the server may refuse.
@@ -150,5 +153,5 @@ func sendDrawnChange(t *rapid.T, admin *testkit.User, target api.Record) *testki
 		Type:      new(rapid.SampledFrom([]api.RecordType{api.RecordTypeEntry, api.RecordTypeExit}).Draw(t, "type")),
 		LocalTime: new(fmt.Sprintf("2027-01-%dT%02d:15", rapid.IntRange(10, 13).Draw(t, "day"), rapid.IntRange(0, 23).Draw(t, "hour"))),
 	}
-	return admin.Post("/people/"+target.UserID+"/corrections", api.CorrectionRequest{ID: uuid.NewString(), Changes: []api.Change{change}, Reason: "Test"})
+	return admin.Post("/people/"+target.UserID+"/corrections", testkit.NewCorrectionRequest(change))
 }

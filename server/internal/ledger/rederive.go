@@ -57,7 +57,7 @@ func Rederive(tx *gorm.DB, userID string, changedFrom time.Time) error {
 	return saveDerivations(tx, rows, derivations, impliedTypes)
 }
 
-// LoadShifts returns the user's shifts from a work date on, sorted as timesheet.SummarizeDays needs them.
+// LoadShifts returns the user's shifts from a work date on, sorted as timesheet.SummariseDays needs them.
 func LoadShifts(db *gorm.DB, userID string, fromDate time.Time) ([]timesheet.Shift, error) {
 	var rows []model.Shift
 	err := db.Where("user_id = ? AND work_date >= ?", userID, fromDate).Order("work_date, started_at").Find(&rows).Error

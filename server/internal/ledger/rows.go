@@ -1,23 +1,10 @@
 package ledger
 
 import (
-	"time"
-
 	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/timesheet"
 	"shiftmark/server/internal/timezone"
 )
-
-// Settings are the organisation's settings that deriving depends on.
-type Settings struct {
-	MaxShiftHours int
-	LockedThrough *time.Time
-}
-
-// IsLocked reports whether date lies in the locked period.
-func (s Settings) IsLocked(date time.Time) bool {
-	return s.LockedThrough != nil && !date.After(*s.LockedThrough)
-}
 
 // ToShift converts a row of shifts.
 func ToShift(row model.Shift) timesheet.Shift {
@@ -69,6 +56,3 @@ func toPairingRecord(row model.Record) timesheet.Record {
 func IsCounted(row model.Record) bool {
 	return toPairingRecord(row).IsCounted()
 }
-
-// CountedCondition is IsCounted as a SQL condition on records.
-const CountedCondition = "server_status <> 'rejected' AND voided_at IS NULL"

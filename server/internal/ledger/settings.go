@@ -6,6 +6,17 @@ import (
 	"gorm.io/gorm"
 )
 
+// Settings are the organisation's settings that deriving depends on.
+type Settings struct {
+	MaxShiftHours int
+	LockedThrough *time.Time
+}
+
+// IsLocked reports whether date lies in the locked period.
+func (s Settings) IsLocked(date time.Time) bool {
+	return s.LockedThrough != nil && !date.After(*s.LockedThrough)
+}
+
 // ApplyMaxShiftHours re-derives the unlocked shifts that a new max_shift_hours may affect. The caller has updated the
 // organisation's row in tx.
 func ApplyMaxShiftHours(tx *gorm.DB, orgID string) error {

@@ -20,12 +20,6 @@ func getOrganisation(admin *testkit.User) api.Organisation {
 	return testkit.Decode[api.Organisation](admin.Get("/organisation"), http.StatusOK)
 }
 
-func updateSettings(workplace testkit.Workplace, edit func(*api.OrganisationSettings)) {
-	input := api.OrganisationInput{Name: workplace.Organisation.Name, Settings: defaultSettings}
-	edit(&input.Settings)
-	workplace.Admin.Put("/organisation", input).RequireStatus(http.StatusOK)
-}
-
 func TestGetReturnsTheCodeAndTheDefaultSettings(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	row := workplace.Organisation
@@ -50,16 +44,16 @@ func TestUpdateLeavesOtherOrganisationsUnchanged(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	otherAdmin := workplace.CreateAdmin(workplace.CreateOrganisation())
 
-	updateSettings(workplace, func(settings *api.OrganisationSettings) { settings.RetentionMonths = 1 })
+	workplace.UpdateSettings(func(settings *api.OrganisationSettings) { settings.RetentionMonths = 1 })
 
 	assert.Equal(t, defaultSettings, getOrganisation(otherAdmin).Settings)
 }
 
 func TestUpdateWithoutADailyThresholdRemovesIt(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
-	updateSettings(workplace, func(settings *api.OrganisationSettings) { settings.DailyOvertimeMinutes = new(480) })
+	workplace.UpdateSettings(func(settings *api.OrganisationSettings) { settings.DailyOvertimeMinutes = new(480) })
 
-	updateSettings(workplace, func(settings *api.OrganisationSettings) { settings.DailyOvertimeMinutes = nil })
+	workplace.UpdateSettings(func(settings *api.OrganisationSettings) { settings.DailyOvertimeMinutes = nil })
 
 	assert.Nil(t, getOrganisation(workplace.Admin).Settings.DailyOvertimeMinutes)
 }
@@ -69,7 +63,7 @@ func TestLoweringMaxShiftHoursMakesALongerShiftPending(t *testing.T) {
 	workplace.Scan(testkit.GetJanuaryTime(13, 8))
 	workplace.Scan(testkit.GetJanuaryTime(13, 20))
 
-	updateSettings(workplace, func(settings *api.OrganisationSettings) { settings.MaxShiftHours = 10 })
+	workplace.UpdateSettings(func(settings *api.OrganisationSettings) { settings.MaxShiftHours = 10 })
 
 	assert.Equal(t, 720, workplace.Employee.LoadDays()[0].PendingMinutes)
 }
@@ -78,7 +72,7 @@ func TestUpdateNotifiesEmployees(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	socket := workplace.Employee.OpenSocket()
 
-	updateSettings(workplace, func(settings *api.OrganisationSettings) { settings.WeekStart = api.WeekdaySunday })
+	workplace.UpdateSettings(func(settings *api.OrganisationSettings) { settings.WeekStart = api.WeekdaySunday })
 
 	assert.Equal(t, api.EventTypeOrganisationChanged, socket.ReadEvent())
 }
@@ -87,7 +81,7 @@ func TestRepeatedUpdateIsAuditedOnce(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 
 	for range 2 {
-		updateSettings(workplace, func(settings *api.OrganisationSettings) { settings.DailyOvertimeMinutes = new(480) })
+		workplace.UpdateSettings(func(settings *api.OrganisationSettings) { settings.DailyOvertimeMinutes = new(480) })
 	}
 
 	entries := workplace.Admin.ListAuditEntries()

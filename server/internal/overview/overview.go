@@ -3,6 +3,7 @@ package overview
 
 import (
 	"context"
+	"database/sql"
 	"time"
 
 	"gorm.io/gorm"
@@ -10,6 +11,7 @@ import (
 	"shiftmark/server/api"
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/clock"
+	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/record"
 	"shiftmark/server/internal/timesheet"
 )
@@ -79,5 +81,5 @@ func selectOpenShifts(db *gorm.DB, orgID string, now time.Time) *gorm.DB {
 	earliestDate := timesheet.GetLocalDate(earliestEntry.UTC()).AddDate(0, 0, -1)
 	return db.Table("shifts").
 		Where("shifts.org_id = ? AND work_date >= ?", orgID, earliestDate).
-		Where("exit_at IS NULL AND NOT is_superseded AND entry_at >= ?", earliestEntry)
+		Where(ledger.OpenCondition, sql.Named("earliestOpenEntry", earliestEntry))
 }

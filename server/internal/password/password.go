@@ -19,7 +19,7 @@ const (
 	maxBytes = 72
 )
 
-// Pool lends hashers, at most one for every two cores, so that a burst of sign-ins leaves processor time for scans.
+// Pool limits concurrent hashing to one hasher for every two cores, so that a burst of sign-ins leaves processor time for scans.
 type Pool struct {
 	semaphore *semaphore.Weighted
 	hasher    Hasher

@@ -9,12 +9,12 @@ import (
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
 	"shiftmark/server/internal/auth"
+	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/timesheet"
 )
 
-// Shifts of one person and day that block for the same reason are one blocker. The last condition on shifts is that of
-// the index shifts_unsettled.
+// Shifts of one person and day that block for the same reason are one blocker.
 const selectBlockers = `
 	SELECT blockers.*, users.full_name, users.employee_no
 	FROM (
@@ -23,12 +23,11 @@ const selectBlockers = `
 				CASE
 					WHEN entry_at IS NULL THEN 'missing_entry'
 					WHEN exit_at IS NOT NULL THEN 'pending_time'
-					WHEN is_superseded OR entry_at < @earliestOpenEntry THEN 'missing_exit'
-					ELSE 'open_entry'
+					WHEN ` + ledger.OpenCondition + ` THEN 'open_entry'
+					ELSE 'missing_exit'
 				END AS kind
 			FROM shifts
-			WHERE org_id = @orgID AND work_date BETWEEN @afterDate AND @through
-				AND (is_pending OR entry_at IS NULL OR exit_at IS NULL)
+			WHERE org_id = @orgID AND work_date BETWEEN @afterDate AND @through AND ` + ledger.UnsettledCondition + `
 			UNION ALL
 			SELECT work_date, user_id, id::text, 'open_request'
 			FROM corrections

@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -27,9 +26,7 @@ func listBlockers(admin *testkit.User, through string) []string {
 }
 
 func newExitRequest(w testkit.Workplace, localTime string) api.CorrectionRequest {
-	return api.CorrectionRequest{ID: uuid.NewString(), Reason: "Phone was at home", Changes: []api.Change{
-		{Kind: api.ChangeKindAdd, SiteID: &w.Site.ID, Type: new(api.RecordTypeExit), LocalTime: &localTime},
-	}}
+	return testkit.NewCorrectionRequest(w.NewAddition(api.RecordTypeExit, localTime))
 }
 
 func TestEveryKindOfBlockerIsListedOldestFirst(t *testing.T) {
@@ -75,4 +72,17 @@ func TestAnotherOrganisationHasNoBlockers(t *testing.T) {
 	w.Scan(monday)
 
 	assert.Empty(t, listBlockers(w.CreateAdmin(w.CreateOrganisation()), "2027-01-12"))
+}
+
+func TestMissingExitOfADeletedPersonAtADeletedSiteCanBeSettled(t *testing.T) {
+	w := testkit.StartWorkplace(t)
+	w.Scan(monday)
+	w.Clock.Set(testkit.StartTime)
+	w.Admin.DeleteAccount(w.Employee)
+	w.Admin.Delete("/sites/" + w.Site.ID).RequireStatus(http.StatusNoContent)
+	require.Equal(t, []string{"2027-01-04 missing_exit"}, listBlockers(w.Admin, "2027-01-05"))
+
+	w.PostDirectChanges(w.NewAddition(api.RecordTypeExit, "2027-01-04T17:00")).RequireStatus(http.StatusCreated)
+
+	w.LockThrough("2027-01-05").RequireStatus(http.StatusOK)
 }

@@ -108,7 +108,7 @@ func (s *Service) Reopen(ctx context.Context, principal auth.Principal, request 
 }
 
 func isLocked(current model.Organisation, date time.Time) bool {
-	return current.LockedThrough != nil && !date.After(*current.LockedThrough)
+	return ledger.Settings{LockedThrough: current.LockedThrough}.IsLocked(date)
 }
 
 // checkDateHasEnded refuses a date that has not ended at every site, or in UTC when there is no site.

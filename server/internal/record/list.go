@@ -11,6 +11,7 @@ import (
 	"shiftmark/server/internal/apperror"
 	"shiftmark/server/internal/auth"
 	"shiftmark/server/internal/daterange"
+	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/timezone"
 )
@@ -66,10 +67,10 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 		limit = *params.Limit
 	}
 
-	// The bounds on scanned_at let the index do the work: an offset is under a day, and a shift at most a day long.
+	earliestScan, latestScan := ledger.GetScanTimeBounds(dates.From, dates.To)
 	query := selectDetails(db, principal.OrgID).
 		Where("records.user_id = ? AND records.work_date BETWEEN ? AND ?", userID, dates.From, dates.To).
-		Where("records.scanned_at BETWEEN ? AND ?", dates.From.AddDate(0, 0, -1), dates.To.AddDate(0, 0, 3))
+		Where("records.scanned_at BETWEEN ? AND ?", earliestScan, latestScan)
 	if after != nil {
 		query = query.Where("(records.scanned_at, records.id) > (?, ?)", after.ScannedAt, after.ID)
 	}

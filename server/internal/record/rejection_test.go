@@ -5,18 +5,11 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/testkit"
 )
-
-func addManualEntry(workplace testkit.Workplace, localTime string) {
-	change := api.Change{Kind: api.ChangeKindAdd, SiteID: &workplace.Site.ID, Type: new(api.RecordTypeEntry), LocalTime: &localTime}
-	correction := api.DirectCorrection{ID: uuid.NewString(), Changes: []api.Change{change}, Reason: "Seen at the gate"}
-	workplace.Admin.Post("/people/"+workplace.Employee.ID+"/corrections", correction).RequireStatus(http.StatusCreated)
-}
 
 func TestRejectingAFlaggedEntryFlipsNothingLater(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
@@ -76,7 +69,7 @@ func TestOverrulingARejectionFreesTheNextRecordsType(t *testing.T) {
 	review(workplace, flagged, rejection)
 	review(workplace, flagged, api.ReviewRequest{Decision: api.DecisionAccept, IsOverruling: new(true)})
 
-	addManualEntry(workplace, "2027-01-11T08:00")
+	workplace.PostDirectChanges(workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00")).RequireStatus(http.StatusCreated)
 
 	assert.Equal(t, 540, workplace.Employee.LoadDays()[1].WorkedMinutes)
 }
@@ -87,7 +80,7 @@ func TestManualEntryReplacesARejectedEntry(t *testing.T) {
 		review(workplace, workplace.Scan(getJanuaryTime(11, 8), testkit.WeakenLocation), rejection)
 		workplace.Scan(getJanuaryTime(11, 17))
 
-		addManualEntry(workplace, localTime)
+		workplace.PostDirectChanges(workplace.NewAddition(api.RecordTypeEntry, localTime)).RequireStatus(http.StatusCreated)
 
 		assert.Equal(t, expectedMinutes, workplace.Employee.LoadDays()[0].WorkedMinutes)
 	}
@@ -100,7 +93,7 @@ func TestManualEntryReplacesAMorningScanThatWasRejectedAsANightsExit(t *testing.
 	workplace.Scan(getJanuaryTime(12, 17))
 	review(workplace, morningScan, rejection)
 
-	addManualEntry(workplace, "2027-01-12T07:30")
+	workplace.PostDirectChanges(workplace.NewAddition(api.RecordTypeEntry, "2027-01-12T07:30")).RequireStatus(http.StatusCreated)
 
 	assert.Equal(t, 570, workplace.Employee.LoadDays()[1].WorkedMinutes)
 }

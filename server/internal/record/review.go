@@ -38,7 +38,7 @@ func (s *Service) Review(ctx context.Context, admin auth.Principal, id string, r
 		}
 		decide, action := Accept, api.AuditActionRecordAccepted
 		if request.Decision == api.DecisionReject {
-			decide, action = reject, api.AuditActionRecordRejected
+			decide, action = rejectRecord, api.AuditActionRecordRejected
 		}
 		if err := decide(tx, before, Approval{AdminID: admin.UserID, DecidedAt: s.clock.Now(), Note: request.Note}); err != nil {
 			return err
@@ -51,7 +51,7 @@ func (s *Service) Review(ctx context.Context, admin auth.Principal, id string, r
 		}
 		entry := audit.NewEntry(admin, action)
 		entry.SubjectID, entry.Note = before.UserID, request.Note
-		return ReportChange(tx, entry, []model.Record{before}, []model.Record{after.Record})
+		return AuditAndPublish(tx, entry, []model.Record{before}, []model.Record{after.Record})
 	})
 	return after.toAPI(), err
 }
@@ -119,7 +119,7 @@ func FixType(tx *gorm.DB, row model.Record, recordType api.RecordType) error {
 	return updateRecord(tx, row.ID, map[string]any{"fixed_type": recordType})
 }
 
-func reject(tx *gorm.DB, row model.Record, approval Approval) error {
+func rejectRecord(tx *gorm.DB, row model.Record, approval Approval) error {
 	columns := approval.toColumns()
 	columns["server_status"] = api.ServerStatusRejected
 	if row.ServerStatus == api.ServerStatusAccepted {
@@ -128,9 +128,9 @@ func reject(tx *gorm.DB, row model.Record, approval Approval) error {
 	return updateRecord(tx, row.ID, columns)
 }
 
-// ReportChange appends entry to the audit log with the records before and after, and tells the person and the
+// AuditAndPublish appends entry to the audit log with the records before and after, and tells the person and the
 // administrators to reload.
-func ReportChange(tx *gorm.DB, entry audit.Entry, before, after []model.Record) error {
+func AuditAndPublish(tx *gorm.DB, entry audit.Entry, before, after []model.Record) error {
 	entry.RecordIDs = paging.MapRows(after, func(row model.Record) string { return row.ID })
 	entry.Before = map[string]any{"records": paging.MapRows(before, toAuditedRecord)}
 	entry.After = map[string]any{"records": paging.MapRows(after, toAuditedRecord)}

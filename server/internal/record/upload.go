@@ -128,7 +128,7 @@ func newJudgedRow(upload api.RecordUpload, facts scanFacts, now time.Time) (mode
 		row.DistanceM = new(geo.ComputeDistance(geo.Point{Lat: area.Lat, Lng: area.Lng}, geo.Point{Lat: upload.Lat, Lng: upload.Lng}))
 	}
 	row.UTCOffsetSec, row.WorkDate, row.Type = timezone.GetOffset(localTime), timesheet.GetLocalDate(localTime), upload.Type
-	row.ServerStatus, row.Reason = judge(upload, row, facts)
+	row.ServerStatus, row.Reason = computeVerdict(upload, row, facts)
 	return row, nil
 }
 

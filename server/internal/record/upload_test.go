@@ -61,6 +61,8 @@ func TestLateUploadRederivesLaterRecords(t *testing.T) {
 
 func TestScanInOrderCostsTwoStatements(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
+	// A running hub would add its coalesced NOTIFY to the count.
+	workplace.Events.Close()
 	workplace.Scan(getJanuaryTime(11, 8))
 	workplace.Clock.Set(getJanuaryTime(11, 17))
 	upload := workplace.Employee.NewScan(workplace.Site, getJanuaryTime(11, 17))
@@ -68,8 +70,7 @@ func TestScanInOrderCostsTwoStatements(t *testing.T) {
 
 	workplace.Employee.Upload(upload)
 
-	// The coalesced NOTIFY runs in the background, and may fall into the interval.
-	assert.LessOrEqual(t, workplace.Pool.GetStatementCount()-countBefore, int64(2+1))
+	assert.EqualValues(t, 2, workplace.Pool.GetStatementCount()-countBefore)
 }
 
 func TestReplayReturnsTheStoredVerdict(t *testing.T) {

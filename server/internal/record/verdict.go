@@ -20,9 +20,9 @@ const (
 	rotationGracePeriod = 24 * time.Hour
 )
 
-// judge returns the verdict of the first rule that row breaks. The period_locked rule is not here, because only pairing
+// computeVerdict returns the verdict of the first rule that row breaks. The period_locked rule is not here, because only pairing
 // shows which days a record changes; it ranks below every other rejection and above every flag.
-func judge(upload api.RecordUpload, row model.Record, facts scanFacts) (api.ServerStatus, *api.RecordReason) {
+func computeVerdict(upload api.RecordUpload, row model.Record, facts scanFacts) (api.ServerStatus, *api.RecordReason) {
 	reject := func(reason api.RecordReason) (api.ServerStatus, *api.RecordReason) {
 		return api.ServerStatusRejected, &reason
 	}

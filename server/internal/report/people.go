@@ -1,10 +1,13 @@
 package report
 
 import (
+	"database/sql"
+
 	"gorm.io/gorm"
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/database"
+	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/timesheet"
 )
@@ -64,13 +67,12 @@ func (s *Snapshot) keepPeopleWithoutProblems(query *gorm.DB) *gorm.DB {
 	return s.keepListedPeople(query).Where("NOT EXISTS (?)", s.selectProblemShifts())
 }
 
-// selectProblemShifts selects the shifts that make a day count in ProblemDayCount. The first condition is that of the
-// index shifts_unsettled, and the second excludes a shift that is merely open.
+// selectProblemShifts selects the shifts that make a day count in ProblemDayCount. A shift that is merely open does not.
 func (s *Snapshot) selectProblemShifts() *gorm.DB {
 	return s.selectShifts().Select("1").
 		Where("shifts.org_id = ? AND shifts.user_id = users.id", s.orgID).
-		Where("(is_pending OR entry_at IS NULL OR exit_at IS NULL)").
-		Where("(is_pending OR entry_at IS NULL OR is_superseded OR entry_at < ?)", s.now.Add(-timesheet.OpenEntryLimit))
+		Where(ledger.UnsettledCondition).
+		Where("(is_pending OR NOT "+ledger.OpenCondition+")", sql.Named("earliestOpenEntry", s.now.Add(-timesheet.OpenEntryLimit)))
 }
 
 func (s *Snapshot) selectShifts() *gorm.DB {

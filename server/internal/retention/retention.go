@@ -10,8 +10,8 @@ import (
 	"shiftmark/server/internal/clock"
 )
 
-// blankNextUserStatement keeps the row, because audit entries and reviews of other people can name it as their actor.
-const blankNextUserStatement = `
+// anonymiseNextUserStatement keeps the row, because audit entries and reviews of other people can name it as their actor.
+const anonymiseNextUserStatement = `
 	UPDATE users SET full_name = '', sort_name = '', employee_no = '', purged_at = @now, record_version = record_version + 1
 	WHERE id = (
 		SELECT users.id FROM users JOIN organisations ON organisations.id = users.org_id
@@ -53,7 +53,7 @@ func (s *Service) PurgeDueUsers(ctx context.Context) error {
 func (s *Service) purgeNextUser(ctx context.Context) (isPurged bool, err error) {
 	var userID string
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Raw(blankNextUserStatement, map[string]any{"now": s.clock.Now()}).Scan(&userID).Error; err != nil {
+		if err := tx.Raw(anonymiseNextUserStatement, map[string]any{"now": s.clock.Now()}).Scan(&userID).Error; err != nil {
 			return fmt.Errorf("select user to purge: %w", err)
 		}
 		if userID == "" {

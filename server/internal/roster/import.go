@@ -46,7 +46,7 @@ func (s *Service) Import(ctx context.Context, principal auth.Principal, content 
 		}
 		entry := audit.NewEntry(principal, api.AuditActionRosterImported)
 		entry.After = map[string]int{"addedCount": result.AddedCount, "updatedCount": result.UpdatedCount}
-		return reportChange(tx, entry)
+		return auditAndPublish(tx, entry)
 	})
 	return result, err
 }

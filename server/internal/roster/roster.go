@@ -71,11 +71,11 @@ func (s *Service) DeleteEntry(ctx context.Context, principal auth.Principal, ent
 		}
 		entry := audit.NewEntry(principal, api.AuditActionRosterEntryDeleted)
 		entry.Before = map[string]string{"employeeNo": deleted[0].EmployeeNo}
-		return reportChange(tx, entry)
+		return auditAndPublish(tx, entry)
 	})
 }
 
-func reportChange(tx *gorm.DB, entry audit.Entry) error {
+func auditAndPublish(tx *gorm.DB, entry audit.Entry) error {
 	if err := audit.Append(tx, entry); err != nil {
 		return err
 	}

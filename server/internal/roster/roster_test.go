@@ -70,10 +70,6 @@ func (f fixture) listNames(query string) []string {
 	return paging.MapRows(f.listEntries(query).Items, func(entry api.RosterEntry) string { return entry.FullName })
 }
 
-func (f fixture) listAuditEntries() []api.AuditEntry {
-	return testkit.Decode[api.AuditPage](f.admin.Get("/audit"), http.StatusOK).Items
-}
-
 func TestPreviewGivesTheResultOfTheImportAndSavesNothing(t *testing.T) {
 	f := startFixture(t)
 
@@ -106,7 +102,7 @@ func TestImportingTwiceChangesNothing(t *testing.T) {
 	assert.Equal(t, 2, f.importFile(twoPeople).UnchangedCount)
 
 	assert.Equal(t, expected, f.listEntries(""))
-	assert.Len(t, f.listAuditEntries(), 1)
+	assert.Len(t, f.admin.ListAuditEntries(), 1)
 }
 
 func TestConcurrentImportsAddEachEntryOnce(t *testing.T) {
@@ -143,7 +139,7 @@ func TestImportIsAuditedAndAnnounced(t *testing.T) {
 	f.importFile(twoPeople)
 
 	socket.RequireEvent(api.EventTypePeopleChanged)
-	assert.Equal(t, &map[string]any{"addedCount": 2.0, "updatedCount": 0.0}, f.listAuditEntries()[0].After)
+	assert.Equal(t, &map[string]any{"addedCount": 2.0, "updatedCount": 0.0}, f.admin.ListAuditEntries()[0].After)
 }
 
 func TestStatementCountDoesNotGrowWithTheFile(t *testing.T) {
@@ -215,7 +211,7 @@ func TestDeletionRemovesTheEntryAndIsAudited(t *testing.T) {
 	f.admin.Delete("/roster/entries/" + f.listEntries("").Items[1].ID).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []string{"Çağla Işık"}, f.listNames(""))
-	assert.Equal(t, &map[string]any{"employeeNo": "0042"}, f.listAuditEntries()[0].Before)
+	assert.Equal(t, &map[string]any{"employeeNo": "0042"}, f.admin.ListAuditEntries()[0].Before)
 }
 
 func TestOrganisationsHaveSeparateRosters(t *testing.T) {

@@ -1,7 +1,6 @@
 package rosterfile
 
 import (
-	"net/mail"
 	"regexp"
 	"strings"
 	"unicode"
@@ -10,6 +9,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"shiftmark/server/api"
+	"shiftmark/server/internal/textinput"
 )
 
 // The limits of the API's Name, Email and EmployeeNo, in characters.
@@ -74,9 +74,9 @@ func isValidText(text string, maxLength int) bool {
 }
 
 func isValidEmail(email string) bool {
-	address, err := mail.ParseAddress(email)
+	_, err := textinput.ParseEmail("email", email)
 	_, domain, _ := strings.Cut(email, "@")
-	return err == nil && address.Address == email && strings.Contains(domain, ".") && isValidText(email, maxEmailLength)
+	return err == nil && strings.Contains(domain, ".") && isValidText(email, maxEmailLength)
 }
 
 func truncateText(text string, maxLength int) string {

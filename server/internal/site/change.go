@@ -36,7 +36,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, input ap
 		if err := tx.Create(&site).Error; err != nil {
 			return err
 		}
-		return announceChange(tx, principal, api.AuditActionSiteCreated, nil, extractInput(site))
+		return auditAndPublish(tx, principal, api.AuditActionSiteCreated, nil, extractInput(site))
 	})
 	return convertSite(site), err
 }
@@ -61,7 +61,7 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, siteID s
 		if err := tx.Select("name", "lat", "lng", "radius_m", "rotation_sec", "time_zone").Updates(&updated).Error; err != nil {
 			return err
 		}
-		return announceChange(tx, principal, api.AuditActionSiteUpdated, extractInput(previous), extractInput(updated))
+		return auditAndPublish(tx, principal, api.AuditActionSiteUpdated, extractInput(previous), extractInput(updated))
 	})
 	return convertSite(updated), err
 }
@@ -80,7 +80,7 @@ func (s *Service) Delete(ctx context.Context, principal auth.Principal, siteID s
 		if err := tx.Exec("UPDATE displays SET revoked_at = ? WHERE site_id = ? AND revoked_at IS NULL", now, site.ID).Error; err != nil {
 			return err
 		}
-		return announceChange(tx, principal, api.AuditActionSiteDeleted, extractInput(site), nil)
+		return auditAndPublish(tx, principal, api.AuditActionSiteDeleted, extractInput(site), nil)
 	})
 }
 
@@ -130,8 +130,8 @@ func extractVersion(site model.Site) model.SiteVersion {
 	return model.SiteVersion{SiteID: site.ID, Lat: site.Lat, Lng: site.Lng, RadiusM: site.RadiusM, RotationSec: site.RotationSec}
 }
 
-// announceChange appends the audit entry and tells the organisation's phones to reload their sites.
-func announceChange(tx *gorm.DB, principal auth.Principal, action api.AuditAction, before, after any) error {
+// auditAndPublish appends the audit entry and tells the organisation's phones to reload their sites.
+func auditAndPublish(tx *gorm.DB, principal auth.Principal, action api.AuditAction, before, after any) error {
 	entry := audit.NewEntry(principal, action)
 	entry.Before, entry.After = before, after
 	if err := audit.Append(tx, entry); err != nil {

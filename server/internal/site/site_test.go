@@ -2,7 +2,6 @@ package site_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -175,12 +174,7 @@ func TestConcurrentRequestsCannotPassTheSiteLimit(t *testing.T) {
 		SELECT lpad(number::text, 12, '0'), ?, 'Site', 0, 0, 100, 30, 'UTC', ? FROM generate_series(1, 499) AS number`,
 		organisation.ID, testkit.StartTime)
 
-	statuses := make([]int, 3)
-	var requests sync.WaitGroup
-	for index := range statuses {
-		requests.Go(func() { statuses[index] = admin.Post("/sites", newInput()).Status })
-	}
-	requests.Wait()
+	actual := testkit.CountOutcomes(3, func(int) *testkit.Response { return admin.Post("/sites", newInput()) })
 
-	require.ElementsMatch(t, []int{http.StatusCreated, http.StatusUnprocessableEntity, http.StatusUnprocessableEntity}, statuses)
+	require.Equal(t, map[string]int{"ok": 1, "limit_reached": 2}, actual)
 }

@@ -54,5 +54,5 @@ func (u *User) LoadDays() []timesheet.Day {
 	u.server.t.Helper()
 	shifts, err := ledger.LoadShifts(u.server.DB, u.ID, time.Time{})
 	require.NoError(u.server.t, err)
-	return timesheet.SummarizeDays(shifts, u.server.Clock.Now())
+	return timesheet.SummariseDays(shifts, u.server.Clock.Now())
 }

@@ -17,21 +17,21 @@ type Day struct {
 	Shifts         []Shift
 }
 
-// SummarizeDays groups one user's shifts into days. shifts must be sorted by work date, and the days share its array.
-func SummarizeDays(shifts []Shift, now time.Time) []Day {
+// SummariseDays groups one user's shifts into days. shifts must be sorted by work date, and the days share its array.
+func SummariseDays(shifts []Shift, now time.Time) []Day {
 	days := make([]Day, 0, len(shifts))
 	for start := 0; start < len(shifts); {
 		end := start + 1
 		for end < len(shifts) && shifts[end].WorkDate.Equal(shifts[start].WorkDate) {
 			end++
 		}
-		days = append(days, summarizeDay(shifts[start:end], now))
+		days = append(days, summariseDay(shifts[start:end], now))
 		start = end
 	}
 	return days
 }
 
-func summarizeDay(shifts []Shift, now time.Time) Day {
+func summariseDay(shifts []Shift, now time.Time) Day {
 	day := Day{Date: shifts[0].WorkDate, Shifts: shifts}
 	var worked, pending time.Duration
 	for _, shift := range shifts {

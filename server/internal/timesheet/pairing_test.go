@@ -39,7 +39,7 @@ func TestVectors(t *testing.T) {
 				actualTypes = append(actualTypes, derivation.Type)
 			}
 			actualDays := []vectorDay{}
-			for _, day := range timesheet.SummarizeDays(shifts, testCase.Now) {
+			for _, day := range timesheet.SummariseDays(shifts, testCase.Now) {
 				actualDays = append(actualDays, vectorDay{
 					day.Date.Format(time.DateOnly), day.WorkedMinutes, day.PendingMinutes, day.OpenEntry, day.MissingExit, day.MissingEntry,
 				})
@@ -62,7 +62,7 @@ func TestFixedExitDoesNotReachPast24Hours(t *testing.T) {
 
 	shifts, _ := timesheet.PairRecords([]timesheet.Record{{ScannedAt: entryAt}, {ScannedAt: exitAt, FixedType: api.RecordTypeExit}}, 13)
 
-	days := timesheet.SummarizeDays(shifts, exitAt)
+	days := timesheet.SummariseDays(shifts, exitAt)
 	assert.True(t, days[0].MissingExit)
 	assert.True(t, days[1].MissingEntry)
 }

@@ -19,7 +19,7 @@ type Selection struct {
 // ComputePayrollDays returns the selected days of one user. shifts holds the shifts of all sites from
 // policy.GetLookbackDate(selection.From) on, sorted by work date and time.
 func ComputePayrollDays(shifts []Shift, policy OvertimePolicy, selection Selection, now time.Time) []PayrollDay {
-	days := slices.DeleteFunc(ComputeOvertime(SummarizeDays(shifts, now), policy), func(day PayrollDay) bool {
+	days := slices.DeleteFunc(ComputeOvertime(SummariseDays(shifts, now), policy), func(day PayrollDay) bool {
 		return day.Date.Before(selection.From) || day.Date.After(selection.To)
 	})
 	if selection.SiteID == "" {
@@ -41,7 +41,7 @@ func (d PayrollDay) selectSite(siteID string, now time.Time) (share PayrollDay, 
 	var workedMinutes, pendingMinutes, regularMinutes int
 	var before Day
 	for index, shift := range d.Shifts {
-		after := summarizeDay(d.Shifts[:index+1], now)
+		after := summariseDay(d.Shifts[:index+1], now)
 		if shift.SiteID == siteID {
 			siteShifts = append(siteShifts, shift)
 			workedMinutes += after.WorkedMinutes - before.WorkedMinutes
@@ -53,7 +53,7 @@ func (d PayrollDay) selectSite(siteID string, now time.Time) (share PayrollDay, 
 	if len(siteShifts) == 0 {
 		return PayrollDay{}, false
 	}
-	day := summarizeDay(siteShifts, now)
+	day := summariseDay(siteShifts, now)
 	day.WorkedMinutes, day.PendingMinutes = workedMinutes, pendingMinutes
 	return PayrollDay{Day: day, RegularMinutes: regularMinutes, OvertimeMinutes: workedMinutes - regularMinutes, IsLocked: d.IsLocked}, true
 }
