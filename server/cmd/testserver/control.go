@@ -53,9 +53,12 @@ func newControlHandler(instance *app.App, testClock *clocktest.Clock) http.Handl
 		testClock.Reset()
 		return clockState{Now: testClock.Now()}, nil
 	}))
-	mux.Handle("POST /test/organisations", handleJSON(http.StatusCreated, func(ctx context.Context, request organisationRequest) (any, error) {
-		return createOrganisation(ctx, instance, request)
-	}))
+	mux.Handle(
+		"POST /test/organisations",
+		handleJSON(http.StatusCreated, func(ctx context.Context, request organisationRequest) (any, error) {
+			return createOrganisation(ctx, instance, request)
+		}),
+	)
 	return mux
 }
 

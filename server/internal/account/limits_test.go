@@ -92,7 +92,10 @@ func TestAddressLockoutAffectsOneClientAddress(t *testing.T) {
 	registerFrom := func(clientAddress, orgCode string) *testkit.Response {
 		client := server.NewClient("")
 		client.Header = http.Header{"X-Forwarded-For": {clientAddress}}
-		return client.Post("/auth/register", server.NewRegistration(organisation, func(request *api.RegisterRequest) { request.OrgCode = orgCode }))
+		return client.Post(
+			"/auth/register",
+			server.NewRegistration(organisation, func(request *api.RegisterRequest) { request.OrgCode = orgCode }),
+		)
 	}
 	registerFrom("192.0.2.1", wrongCode).RequireError(api.ErrorCodeInvalidOrgCode)
 	server.Exec("UPDATE attempt_counters SET failure_count = 1999")

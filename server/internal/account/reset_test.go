@@ -176,7 +176,10 @@ func TestResetLocksOutAfterFiveWrongCodes(t *testing.T) {
 	instances := []*testkit.Server{server, server.StartInstance()}
 	code := requestMailedCode(server, *user.Email)
 
-	actual := testkit.CountOutcomes(20, func(index int) *testkit.Response { return confirmReset(instances[index%2], *user.Email, wrongCode) })
+	actual := testkit.CountOutcomes(
+		20,
+		func(index int) *testkit.Response { return confirmReset(instances[index%2], *user.Email, wrongCode) },
+	)
 
 	assert.Equal(t, map[string]int{"invalid_code": 4, "too_many_attempts": 16}, actual)
 	confirmReset(server, *user.Email, code).RequireError(api.ErrorCodeTooManyAttempts)
@@ -184,7 +187,11 @@ func TestResetLocksOutAfterFiveWrongCodes(t *testing.T) {
 
 func TestResetWithAnOverlongPasswordKeepsTheCode(t *testing.T) {
 	server, user := startWithMailEnabled(t)
-	request := api.PasswordResetConfirmation{Email: *user.Email, Code: requestMailedCode(server, *user.Email), NewPassword: strings.Repeat("ş", 37)}
+	request := api.PasswordResetConfirmation{
+		Email:       *user.Email,
+		Code:        requestMailedCode(server, *user.Email),
+		NewPassword: strings.Repeat("ş", 37),
+	}
 
 	server.NewClient("").Post("/auth/password-reset/confirm", request).RequireInvalidField("newPassword")
 

@@ -53,7 +53,8 @@ func TestAuthoriseAppliesEachAccessLevel(t *testing.T) {
 			if expected := testCase.expected[index]; expected == allowed {
 				assert.NoError(t, err, "%s at level %s", testCase.name, level)
 			} else {
-				assert.True(t, apperror.HasCode(err, expected), "%s at level %s: expected %s, actual %v", testCase.name, level, expected, err)
+				assert.True(t, apperror.HasCode(err, expected),
+					"%s at level %s: expected %s, actual %v", testCase.name, level, expected, err)
 			}
 		}
 	}

@@ -80,7 +80,8 @@ func TestRenewedTokenOutlivesTheOriginal(t *testing.T) {
 func TestDisplayTokenIsRenewed(t *testing.T) {
 	server := testkit.StartServer(t)
 	organisation := server.CreateOrganisation()
-	response := server.CreateAdmin(organisation).Post("/sites/"+server.CreateSite(organisation).ID+"/displays", api.DisplayRequest{Name: "Gate"})
+	response := server.CreateAdmin(organisation).
+		Post("/sites/"+server.CreateSite(organisation).ID+"/displays", api.DisplayRequest{Name: "Gate"})
 	display := server.NewClient(testkit.Decode[api.DisplaySession](response, http.StatusCreated).Token)
 	server.Clock.Advance(89 * day)
 	display.Token = display.Get("/display/codes").Header.Get("X-Session-Token")

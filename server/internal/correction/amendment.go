@@ -15,7 +15,12 @@ import (
 )
 
 // amendRequest approves the request input.ReplacesID with input.Changes instead of the changes that it asked for.
-func (s *Service) amendRequest(ctx context.Context, admin auth.Principal, userID string, input api.DirectCorrection) (api.Correction, error) {
+func (s *Service) amendRequest(
+	ctx context.Context,
+	admin auth.Principal,
+	userID string,
+	input api.DirectCorrection,
+) (api.Correction, error) {
 	id, note := *input.ReplacesID, strings.TrimSpace(input.Reason)
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := record.LockTimeForAdmin(tx, admin, userID); err != nil {

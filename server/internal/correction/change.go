@@ -157,7 +157,8 @@ func resolveLocalTime(change api.Change, timeZone string) (time.Time, error) {
 	case len(instants) == 0:
 		return time.Time{}, apperror.New(api.ErrorCodeNonexistentTime, "%s skips %s", timeZone, *change.LocalTime).WithField("localTime")
 	case len(instants) > 1 && change.Occurrence == nil:
-		return time.Time{}, apperror.New(api.ErrorCodeAmbiguousTime, "%s repeats %s; set occurrence", timeZone, *change.LocalTime).WithField("localTime")
+		return time.Time{}, apperror.New(api.ErrorCodeAmbiguousTime, "%s repeats %s; set occurrence", timeZone, *change.LocalTime).
+			WithField("localTime")
 	case len(instants) > 1 && *change.Occurrence == api.OccurrenceSecond:
 		return instants[1], nil
 	default:

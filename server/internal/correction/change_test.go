@@ -21,7 +21,11 @@ func moveToBerlin(site *model.Site) {
 func TestDayWithNoRecordsGetsManualEntryAndExit(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 
-	applyChanges(workplace, workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"), workplace.NewAddition(api.RecordTypeExit, "2027-01-11T16:30"))
+	applyChanges(
+		workplace,
+		workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"),
+		workplace.NewAddition(api.RecordTypeExit, "2027-01-11T16:30"),
+	)
 
 	records := workplace.Employee.ListJanuaryRecords()
 	assert.Equal(t, []bool{true, true}, []bool{records[0].IsManual, records[1].IsManual})
@@ -121,7 +125,10 @@ func TestRepeatedHourNeedsAnOccurrence(t *testing.T) {
 
 func TestOccurrenceChoosesTheOffsetOfARepeatedHour(t *testing.T) {
 	workplace := testkit.StartWorkplace(t, moveToBerlin)
-	expectedTimes := map[api.Occurrence]string{api.OccurrenceFirst: "2026-10-25T02:30:00+02:00", api.OccurrenceSecond: "2026-10-25T02:30:00+01:00"}
+	expectedTimes := map[api.Occurrence]string{
+		api.OccurrenceFirst:  "2026-10-25T02:30:00+02:00",
+		api.OccurrenceSecond: "2026-10-25T02:30:00+01:00",
+	}
 	for occurrence, expected := range expectedTimes {
 		change := workplace.NewAddition(api.RecordTypeEntry, "2026-10-25T02:30")
 		change.Occurrence = &occurrence

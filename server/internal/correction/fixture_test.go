@@ -14,7 +14,10 @@ var (
 )
 
 func requestCorrection(workplace testkit.Workplace, changes ...api.Change) api.Correction {
-	return testkit.Decode[api.Correction](workplace.Employee.Post("/corrections", testkit.NewCorrectionRequest(changes...)), http.StatusCreated)
+	return testkit.Decode[api.Correction](
+		workplace.Employee.Post("/corrections", testkit.NewCorrectionRequest(changes...)),
+		http.StatusCreated,
+	)
 }
 
 // requestMondayEntry stores an open request to add an entry on 11 January.

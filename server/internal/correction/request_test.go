@@ -37,7 +37,10 @@ func TestPreviewShowsTheChangedDaysBeforeAndAfter(t *testing.T) {
 	workplace := startWithForgottenEntry(t)
 	body := api.CorrectionPreviewRequest{Changes: []api.Change{workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00")}}
 
-	days := testkit.Decode[api.CorrectionPreview](workplace.Admin.Post("/correction-previews?userId="+workplace.Employee.ID, body), http.StatusOK).Days
+	days := testkit.Decode[api.CorrectionPreview](
+		workplace.Admin.Post("/correction-previews?userId="+workplace.Employee.ID, body),
+		http.StatusOK,
+	).Days
 
 	require.Len(t, days, 2)
 	assert.Equal(t, []int{900, 540}, []int{days[0].Before.PendingMinutes, days[0].After.WorkedMinutes})
@@ -55,7 +58,11 @@ func TestApprovedEntryRepairsTheFollowingDays(t *testing.T) {
 func TestDeclinedRequestKeepsItsNoteAndChangesNothing(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 
-	postDecision(workplace.Admin, requestMondayEntry(workplace), api.CorrectionDecision{Decision: api.DecisionReject, Note: new("On leave")})
+	postDecision(
+		workplace.Admin,
+		requestMondayEntry(workplace),
+		api.CorrectionDecision{Decision: api.DecisionReject, Note: new("On leave")},
+	)
 
 	actual := listCorrections(workplace.Employee, "").Items[0]
 	assert.Equal(t, api.CorrectionStatusDeclined, actual.Status)

@@ -35,7 +35,12 @@ func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
 }
 
 // Preview returns the days that changes would alter, before and after.
-func (s *Service) Preview(ctx context.Context, principal auth.Principal, userID *string, changes []api.Change) (api.CorrectionPreview, error) {
+func (s *Service) Preview(
+	ctx context.Context,
+	principal auth.Principal,
+	userID *string,
+	changes []api.Change,
+) (api.CorrectionPreview, error) {
 	db := s.db.WithContext(ctx)
 	subjectID, err := auth.ResolveUserID(db, principal, userID)
 	if err != nil {
@@ -117,7 +122,11 @@ func (s *Service) createOnce(ctx context.Context, principal auth.Principal, user
 }
 
 func (s *Service) newEditor(actor auth.Principal, userID string, note *string) editor {
-	return editor{orgID: actor.OrgID, userID: userID, approval: record.Approval{AdminID: actor.UserID, DecidedAt: s.clock.Now(), Note: note}}
+	return editor{
+		orgID:    actor.OrgID,
+		userID:   userID,
+		approval: record.Approval{AdminID: actor.UserID, DecidedAt: s.clock.Now(), Note: note},
+	}
 }
 
 func checkOpenRequestCount(tx *gorm.DB, userID string) error {

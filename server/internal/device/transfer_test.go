@@ -88,7 +88,13 @@ func TestPersonListsBothDevicesNewestFirst(t *testing.T) {
 	now := f.Clock.Now()
 	assert.Equal(t, []api.Device{
 		{ID: *f.newSession.GetMe().ActiveDeviceID, Platform: api.PlatformAndroid, Status: api.DeviceStatusActive, RegisteredAt: now},
-		{ID: f.Employee.Device.ID, Platform: api.PlatformIos, Status: api.DeviceStatusRevoked, RegisteredAt: testkit.StartTime, RevokedAt: &now},
+		{
+			ID:           f.Employee.Device.ID,
+			Platform:     api.PlatformIos,
+			Status:       api.DeviceStatusRevoked,
+			RegisteredAt: testkit.StartTime,
+			RevokedAt:    &now,
+		},
 	}, devices)
 }
 

@@ -44,7 +44,12 @@ func NewService(db *gorm.DB, timeSource clock.Clock, authService *auth.Service) 
 }
 
 // Start exchanges principal's session for a display token, so that no administrator stays signed in on a wall.
-func (s *Service) Start(ctx context.Context, principal auth.Principal, siteID string, request api.DisplayRequest) (api.DisplaySession, error) {
+func (s *Service) Start(
+	ctx context.Context,
+	principal auth.Principal,
+	siteID string,
+	request api.DisplayRequest,
+) (api.DisplaySession, error) {
 	name, err := textinput.ParseLine("name", request.Name)
 	if err != nil {
 		return api.DisplaySession{}, err
@@ -79,7 +84,12 @@ func (s *Service) Start(ctx context.Context, principal auth.Principal, siteID st
 }
 
 // List returns a page of a site's displays that are not revoked, newest first.
-func (s *Service) List(ctx context.Context, principal auth.Principal, siteID string, params api.ListDisplaysParams) (api.DisplayPage, error) {
+func (s *Service) List(
+	ctx context.Context,
+	principal auth.Principal,
+	siteID string,
+	params api.ListDisplaysParams,
+) (api.DisplayPage, error) {
 	after, err := paging.DecodeCursor[sortKey](params.Cursor)
 	if err != nil {
 		return api.DisplayPage{}, err

@@ -99,7 +99,11 @@ func TestRecordsOfASiteAreThoseOfTheShiftsThatBeganThere(t *testing.T) {
 	w.Scan(monday)
 	w.Employee.Scan(annex, monday.Add(time.Hour))
 
-	assert.Equal(t, []string{w.Site.Name, "Annex"}, collectColumn(downloadRows(t, w.Admin, "records", "csv", january+"&siteId="+w.Site.ID), "Site"))
+	assert.Equal(
+		t,
+		[]string{w.Site.Name, "Annex"},
+		collectColumn(downloadRows(t, w.Admin, "records", "csv", january+"&siteId="+w.Site.ID), "Site"),
+	)
 	assert.Empty(t, downloadRows(t, w.Admin, "records", "csv", january+"&siteId="+annex.ID))
 }
 
@@ -166,7 +170,12 @@ func TestStalledDownloadsHoldNoConnection(t *testing.T) {
 		organisation.ID, admin.ID, monday, monday, strings.Repeat("x", 20_000))
 
 	for range poolSize {
-		request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+"/exports?report=records&format=csv&"+january, nil)
+		request, err := http.NewRequestWithContext(
+			t.Context(),
+			http.MethodGet,
+			server.URL+"/exports?report=records&format=csv&"+january,
+			nil,
+		)
 		require.NoError(t, err)
 		request.Header.Set("Authorization", "Bearer "+admin.Token)
 		response, err := http.DefaultClient.Do(request)

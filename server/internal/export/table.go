@@ -29,7 +29,12 @@ type column[Row any] struct {
 }
 
 // writeTable writes the header, then each row that produceRows passes to writeRow.
-func writeTable[Row any](target document, sheetName phrase, columns []column[Row], produceRows func(writeRow func(*Row) error) error) error {
+func writeTable[Row any](
+	target document,
+	sheetName phrase,
+	columns []column[Row],
+	produceRows func(writeRow func(*Row) error) error,
+) error {
 	header := make([]spreadsheet.Column, len(columns))
 	for index, column := range columns {
 		header[index] = spreadsheet.Column{Title: column.title.translate(target.language), MinWidth: column.minWidth}

@@ -41,12 +41,18 @@ func (h accountHandlers) Logout(ctx context.Context, _ LogoutRequestObject) (Log
 	return Logout204Response{}, h.accounts.Logout(ctx, auth.GetPrincipal(ctx))
 }
 
-func (h accountHandlers) RequestPasswordReset(ctx context.Context, request RequestPasswordResetRequestObject) (RequestPasswordResetResponseObject, error) {
+func (h accountHandlers) RequestPasswordReset(
+	ctx context.Context,
+	request RequestPasswordResetRequestObject,
+) (RequestPasswordResetResponseObject, error) {
 	receipt, err := h.accounts.RequestPasswordReset(ctx, request.Body.Email, getClientAddress(ctx))
 	return RequestPasswordReset202JSONResponse(receipt), err
 }
 
-func (h accountHandlers) ConfirmPasswordReset(ctx context.Context, request ConfirmPasswordResetRequestObject) (ConfirmPasswordResetResponseObject, error) {
+func (h accountHandlers) ConfirmPasswordReset(
+	ctx context.Context,
+	request ConfirmPasswordResetRequestObject,
+) (ConfirmPasswordResetResponseObject, error) {
 	return ConfirmPasswordReset204Response{}, h.accounts.ConfirmPasswordReset(ctx, *request.Body, getClientAddress(ctx))
 }
 
@@ -72,12 +78,18 @@ func (h accountHandlers) RequestDeletion(ctx context.Context, _ RequestDeletionR
 	return RequestDeletion200JSONResponse(me), err
 }
 
-func (h accountHandlers) WithdrawDeletionRequest(ctx context.Context, _ WithdrawDeletionRequestRequestObject) (WithdrawDeletionRequestResponseObject, error) {
+func (h accountHandlers) WithdrawDeletionRequest(
+	ctx context.Context,
+	_ WithdrawDeletionRequestRequestObject,
+) (WithdrawDeletionRequestResponseObject, error) {
 	me, err := h.accounts.WithdrawDeletionRequest(ctx, auth.GetPrincipal(ctx))
 	return WithdrawDeletionRequest200JSONResponse(me), err
 }
 
-func (h accountHandlers) RegisterFirstDevice(ctx context.Context, request RegisterFirstDeviceRequestObject) (RegisterFirstDeviceResponseObject, error) {
+func (h accountHandlers) RegisterFirstDevice(
+	ctx context.Context,
+	request RegisterFirstDeviceRequestObject,
+) (RegisterFirstDeviceResponseObject, error) {
 	principal := auth.GetPrincipal(ctx)
 	if err := h.devices.RegisterFirst(ctx, principal, *request.Body); err != nil {
 		return nil, err

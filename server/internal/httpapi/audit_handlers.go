@@ -15,7 +15,10 @@ func newAuditHandlers(deps Dependencies) auditHandlers {
 	return auditHandlers{auditLog: audit.NewService(deps.DB)}
 }
 
-func (h auditHandlers) ListAuditEntries(ctx context.Context, request ListAuditEntriesRequestObject) (ListAuditEntriesResponseObject, error) {
+func (h auditHandlers) ListAuditEntries(
+	ctx context.Context,
+	request ListAuditEntriesRequestObject,
+) (ListAuditEntriesResponseObject, error) {
 	page, err := h.auditLog.List(ctx, auth.GetPrincipal(ctx), request.Params)
 	return ListAuditEntries200JSONResponse(page), err
 }

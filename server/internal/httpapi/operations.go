@@ -44,11 +44,12 @@ func indexOperations() (operationIndex, error) {
 			unsecuredDefinition.Security = openapi3.NewSecurityRequirements()
 			access, _ := definition.Extensions["x-access"].(string)
 			isMultipart := definition.RequestBody != nil && definition.RequestBody.Value.Content["multipart/form-data"] != nil
+			route := &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: &unsecuredDefinition}
 			index[routeKey{method, ginPatternReplacer.Replace(path)}] = &operation{
 				id:                definition.OperationID,
 				access:            auth.Access(access),
 				isMultipart:       isMultipart,
-				route:             &routers.Route{Spec: document, Path: path, PathItem: pathItem, Method: method, Operation: &unsecuredDefinition},
+				route:             route,
 				validationOptions: newValidationOptions(isMultipart),
 			}
 		}

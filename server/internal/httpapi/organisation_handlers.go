@@ -20,12 +20,18 @@ func (h organisationHandlers) GetOrganisation(ctx context.Context, _ GetOrganisa
 	return GetOrganisation200JSONResponse(result), err
 }
 
-func (h organisationHandlers) UpdateOrganisation(ctx context.Context, request UpdateOrganisationRequestObject) (UpdateOrganisationResponseObject, error) {
+func (h organisationHandlers) UpdateOrganisation(
+	ctx context.Context,
+	request UpdateOrganisationRequestObject,
+) (UpdateOrganisationResponseObject, error) {
 	result, err := h.organisations.Update(ctx, auth.GetPrincipal(ctx), *request.Body)
 	return UpdateOrganisation200JSONResponse(result), err
 }
 
-func (h organisationHandlers) ReplaceOrganisationCode(ctx context.Context, _ ReplaceOrganisationCodeRequestObject) (ReplaceOrganisationCodeResponseObject, error) {
+func (h organisationHandlers) ReplaceOrganisationCode(
+	ctx context.Context,
+	_ ReplaceOrganisationCodeRequestObject,
+) (ReplaceOrganisationCodeResponseObject, error) {
 	result, err := h.organisations.ReplaceCode(ctx, auth.GetPrincipal(ctx))
 	return ReplaceOrganisationCode200JSONResponse(result), err
 }

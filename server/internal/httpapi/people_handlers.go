@@ -42,7 +42,10 @@ func (h peopleHandlers) UpdatePerson(ctx context.Context, request UpdatePersonRe
 	return UpdatePerson200JSONResponse(detail), err
 }
 
-func (h peopleHandlers) IssueTransferCode(ctx context.Context, request IssueTransferCodeRequestObject) (IssueTransferCodeResponseObject, error) {
+func (h peopleHandlers) IssueTransferCode(
+	ctx context.Context,
+	request IssueTransferCodeRequestObject,
+) (IssueTransferCodeResponseObject, error) {
 	code, err := h.people.IssueCode(ctx, auth.GetPrincipal(ctx), request.ID, people.TransferCode)
 	return IssueTransferCode201JSONResponse(code), err
 }

@@ -25,7 +25,10 @@ func (h periodLockHandlers) LockPeriod(ctx context.Context, request LockPeriodRe
 	return LockPeriod200JSONResponse(result), err
 }
 
-func (h periodLockHandlers) ListLockBlockers(ctx context.Context, request ListLockBlockersRequestObject) (ListLockBlockersResponseObject, error) {
+func (h periodLockHandlers) ListLockBlockers(
+	ctx context.Context,
+	request ListLockBlockersRequestObject,
+) (ListLockBlockersResponseObject, error) {
 	result, err := h.periodLocks.ListBlockers(ctx, auth.GetPrincipal(ctx), request.Params)
 	return ListLockBlockers200JSONResponse(result), err
 }

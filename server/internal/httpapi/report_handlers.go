@@ -20,7 +20,10 @@ func (h reportHandlers) ListTimesheets(ctx context.Context, request ListTimeshee
 	return ListTimesheets200JSONResponse(result), err
 }
 
-func (h reportHandlers) GetTimesheetTotals(ctx context.Context, request GetTimesheetTotalsRequestObject) (GetTimesheetTotalsResponseObject, error) {
+func (h reportHandlers) GetTimesheetTotals(
+	ctx context.Context,
+	request GetTimesheetTotalsRequestObject,
+) (GetTimesheetTotalsResponseObject, error) {
 	result, err := h.reports.GetTotals(ctx, auth.GetPrincipal(ctx), request.Params)
 	return GetTimesheetTotals200JSONResponse(result), err
 }

@@ -46,7 +46,10 @@ func (h rosterHandlers) ImportRoster(ctx context.Context, request ImportRosterRe
 	return ImportRoster200JSONResponse(result), err
 }
 
-func (h rosterHandlers) DeleteRosterEntry(ctx context.Context, request DeleteRosterEntryRequestObject) (DeleteRosterEntryResponseObject, error) {
+func (h rosterHandlers) DeleteRosterEntry(
+	ctx context.Context,
+	request DeleteRosterEntryRequestObject,
+) (DeleteRosterEntryResponseObject, error) {
 	return DeleteRosterEntry204Response{}, h.roster.DeleteEntry(ctx, auth.GetPrincipal(ctx), request.ID)
 }
 

@@ -37,7 +37,16 @@ var uploadTime = firstScanTime.Add(72 * time.Hour)
 
 // drawScanTimes returns ascending times more than 60 s apart, with gaps around each limit of the pairing rules.
 func drawScanTimes(t *rapid.T) []time.Time {
-	gaps := []time.Duration{61 * time.Second, 30 * time.Minute, 9 * time.Hour, 13 * time.Hour, 15 * time.Hour, 16 * time.Hour, 16*time.Hour + time.Millisecond, 25 * time.Hour}
+	gaps := []time.Duration{
+		61 * time.Second,
+		30 * time.Minute,
+		9 * time.Hour,
+		13 * time.Hour,
+		15 * time.Hour,
+		16 * time.Hour,
+		16*time.Hour + time.Millisecond,
+		25 * time.Hour,
+	}
 	times := []time.Time{firstScanTime}
 	for _, gap := range rapid.SliceOfN(rapid.SampledFrom(gaps), 2, 9).Draw(t, "gaps") {
 		if next := times[len(times)-1].Add(gap); next.Before(uploadTime) {
@@ -55,7 +64,13 @@ func requireStoredStateMatchesPairing(t *rapid.T, workplace testkit.Workplace, u
 
 	actualShifts, err := ledger.LoadShifts(workplace.DB, user.ID, time.Time{})
 	require.NoError(t, err)
-	require.True(t, slices.EqualFunc(expectedShifts, actualShifts, timesheet.Shift.Equal), "expected %v, actual %v", expectedShifts, actualShifts)
+	require.True(
+		t,
+		slices.EqualFunc(expectedShifts, actualShifts, timesheet.Shift.Equal),
+		"expected %v, actual %v",
+		expectedShifts,
+		actualShifts,
+	)
 	for index, record := range stored {
 		if records[index].IsCounted() {
 			actual := timesheet.Derivation{Type: record.Type, WorkDate: record.WorkDate.Time, IsLongShift: record.IsLongShift}
@@ -101,7 +116,10 @@ func TestRejectionChangesNoOtherTypeWheneverTheLaterScansArrive(t *testing.T) {
 			user.Upload(user.NewScan(workplace.Site, scannedAt))
 		}
 
-		unreviewed := paging.MapRows(scanTimes, func(scannedAt time.Time) timesheet.Record { return timesheet.Record{ScannedAt: scannedAt} })
+		unreviewed := paging.MapRows(
+			scanTimes,
+			func(scannedAt time.Time) timesheet.Record { return timesheet.Record{ScannedAt: scannedAt} },
+		)
 		_, expectedDerivations := timesheet.PairRecords(unreviewed, workplace.Organisation.MaxShiftHours)
 		for index, actual := range user.ListJanuaryRecords() {
 			require.Equal(t, expectedDerivations[index].Type, actual.Type, "record %d", index)
@@ -147,7 +165,13 @@ func sendDrawnChange(t *rapid.T, admin *testkit.User, target api.Record) *testki
 		decision := rapid.SampledFrom([]api.Decision{api.DecisionAccept, api.DecisionReject}).Draw(t, "decision")
 		return admin.Post("/records/"+target.ID+"/review", api.ReviewRequest{Decision: decision, IsOverruling: new(true)})
 	}
-	kinds := []api.ChangeKind{api.ChangeKindAdd, api.ChangeKindChangeTime, api.ChangeKindChangeType, api.ChangeKindVoid, api.ChangeKindAccept}
+	kinds := []api.ChangeKind{
+		api.ChangeKindAdd,
+		api.ChangeKindChangeTime,
+		api.ChangeKindChangeType,
+		api.ChangeKindVoid,
+		api.ChangeKindAccept,
+	}
 	change := api.Change{
 		Kind: rapid.SampledFrom(kinds).Draw(t, "kind"), RecordID: &target.ID, SiteID: target.SiteID,
 		Type:      new(rapid.SampledFrom([]api.RecordType{api.RecordTypeEntry, api.RecordTypeExit}).Draw(t, "type")),

@@ -19,7 +19,9 @@ func startWithShift(t *testing.T, hourCount int) testkit.Workplace {
 }
 
 func setMaxShiftHours(workplace testkit.Workplace, hourCount int) {
-	settings := api.OrganisationSettings{WeekStart: api.WeekdayMonday, MaxShiftHours: hourCount, WeeklyOvertimeMinutes: 2400, RetentionMonths: 48}
+	settings := api.OrganisationSettings{
+		WeekStart: api.WeekdayMonday, MaxShiftHours: hourCount, WeeklyOvertimeMinutes: 2400, RetentionMonths: 48,
+	}
 	workplace.Admin.Put("/organisation", api.OrganisationInput{Name: "Northwind", Settings: settings}).RequireStatus(http.StatusOK)
 }
 

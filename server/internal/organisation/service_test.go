@@ -24,7 +24,11 @@ func TestGetReturnsTheCodeAndTheDefaultSettings(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	row := workplace.Organisation
 
-	assert.Equal(t, api.Organisation{ID: row.ID, Name: row.Name, Code: row.Code, Settings: defaultSettings}, getOrganisation(workplace.Admin))
+	assert.Equal(
+		t,
+		api.Organisation{ID: row.ID, Name: row.Name, Code: row.Code, Settings: defaultSettings},
+		getOrganisation(workplace.Admin),
+	)
 }
 
 func TestUpdateStoresTheNameAndEverySetting(t *testing.T) {

@@ -85,7 +85,14 @@ func TestDecisionSkipsPeopleWhoAreNotPendingInTheOrganisation(t *testing.T) {
 	applicant := workplace.CreateUser(workplace.Organisation, asPending)
 	foreignApplicant := workplace.CreateUser(workplace.CreateOrganisation(), asPending)
 
-	actual := decideApprovals(workplace.Admin.Client, api.DecisionReject, applicant.ID, applicant.ID, workplace.Employee.ID, foreignApplicant.ID)
+	actual := decideApprovals(
+		workplace.Admin.Client,
+		api.DecisionReject,
+		applicant.ID,
+		applicant.ID,
+		workplace.Employee.ID,
+		foreignApplicant.ID,
+	)
 
 	assert.Equal(t, []string{applicant.ID}, actual)
 	assert.Equal(t, api.UserStatusPending, foreignApplicant.GetMe().Status)

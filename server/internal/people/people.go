@@ -80,7 +80,8 @@ func readDetail(db *gorm.DB, orgID, userID string) (api.PersonDetail, error) {
 		return api.PersonDetail{}, err
 	}
 	var devices []model.Device
-	err = db.Where("user_id = ?", user.ID).Order("registered_at DESC, revoked_at DESC NULLS FIRST").Limit(maxListedDevices).Find(&devices).Error
+	err = db.Where("user_id = ?", user.ID).Order("registered_at DESC, revoked_at DESC NULLS FIRST").
+		Limit(maxListedDevices).Find(&devices).Error
 	if err != nil {
 		return api.PersonDetail{}, fmt.Errorf("list devices: %w", err)
 	}

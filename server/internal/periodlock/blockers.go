@@ -55,7 +55,11 @@ type blockerRow struct {
 }
 
 // ListBlockers returns a page of what prevents a lock through params.Through.
-func (s *Service) ListBlockers(ctx context.Context, principal auth.Principal, params api.ListLockBlockersParams) (api.LockBlockerPage, error) {
+func (s *Service) ListBlockers(
+	ctx context.Context,
+	principal auth.Principal,
+	params api.ListLockBlockersParams,
+) (api.LockBlockerPage, error) {
 	return findBlockers(s.db.WithContext(ctx), principal.OrgID, params, s.clock.Now())
 }
 

@@ -16,7 +16,10 @@ import (
 func listBlockers(admin *testkit.User, through string) []string {
 	var blockers []string
 	for cursor := new(""); cursor != nil; {
-		page := testkit.Decode[api.LockBlockerPage](admin.Get("/period-lock/blockers?limit=1&through="+through+"&cursor="+*cursor), http.StatusOK)
+		page := testkit.Decode[api.LockBlockerPage](
+			admin.Get("/period-lock/blockers?limit=1&through="+through+"&cursor="+*cursor),
+			http.StatusOK,
+		)
 		for _, blocker := range page.Items {
 			blockers = append(blockers, blocker.Date.String()+" "+string(blocker.Kind))
 		}
@@ -41,7 +44,11 @@ func TestEveryKindOfBlockerIsListedOldestFirst(t *testing.T) {
 	w.Employee.Post("/corrections", newExitRequest(w, "2027-01-05T17:00")).RequireStatus(http.StatusCreated)
 
 	assert.Equal(t, []string{
-		"2027-01-04 pending_time", "2027-01-05 missing_exit", "2027-01-05 open_request", "2027-01-08 missing_entry", "2027-01-12 open_entry",
+		"2027-01-04 pending_time",
+		"2027-01-05 missing_exit",
+		"2027-01-05 open_request",
+		"2027-01-08 missing_entry",
+		"2027-01-12 open_entry",
 	}, listBlockers(w.Admin, "2027-01-12"))
 }
 

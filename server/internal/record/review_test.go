@@ -148,7 +148,11 @@ func TestRecordOfALockedDayCannotBeAccepted(t *testing.T) {
 func TestOnlyAdministratorReviewsTheirOwnTime(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 
-	postReview(workplace.Admin, workplace.Admin.Scan(workplace.Site, scanTime, testkit.WeakenLocation), acceptance).RequireStatus(http.StatusOK)
+	postReview(
+		workplace.Admin,
+		workplace.Admin.Scan(workplace.Site, scanTime, testkit.WeakenLocation),
+		acceptance,
+	).RequireStatus(http.StatusOK)
 }
 
 func TestOwnTimeIsRefusedWhileThereIsAnotherAdministrator(t *testing.T) {

@@ -15,7 +15,14 @@ import (
 // updateSite changes the stored site at changedAt. workplace.Site keeps the old values, as an offline display would.
 func updateSite(workplace testkit.Workplace, changedAt time.Time, edit func(*api.SiteInput)) {
 	site := workplace.Site
-	input := api.SiteInput{Name: site.Name, Lat: site.Lat, Lng: site.Lng, RadiusM: site.RadiusM, RotationSec: site.RotationSec, TimeZone: site.TimeZone}
+	input := api.SiteInput{
+		Name:        site.Name,
+		Lat:         site.Lat,
+		Lng:         site.Lng,
+		RadiusM:     site.RadiusM,
+		RotationSec: site.RotationSec,
+		TimeZone:    site.TimeZone,
+	}
 	edit(&input)
 	workplace.Clock.Set(changedAt)
 	workplace.Admin.Put("/sites/"+site.ID, input).RequireStatus(http.StatusOK)

@@ -124,7 +124,11 @@ func TestTwoScansAtOnceMakeOneAcceptedRecord(t *testing.T) {
 
 		responses := uploadConcurrently(workplace, secondInstance, first, second)
 
-		assert.ElementsMatch(t, []*api.RecordReason{nil, new(api.RecordReasonDuplicate)}, []*api.RecordReason{responses[0].Reason, responses[1].Reason})
+		assert.ElementsMatch(
+			t,
+			[]*api.RecordReason{nil, new(api.RecordReasonDuplicate)},
+			[]*api.RecordReason{responses[0].Reason, responses[1].Reason},
+		)
 	}
 }
 

@@ -33,7 +33,12 @@ func TestVerdictOfUploadedValues(t *testing.T) {
 		expectedReason api.RecordReason
 	}{
 		{"unknown device", func(u *api.RecordUpload) { u.DeviceID = "000000000000" }, rejected, api.RecordReasonInvalidSignature},
-		{"another user's device", func(u *api.RecordUpload) { u.DeviceID = otherUser.Device.ID }, rejected, api.RecordReasonInvalidSignature},
+		{
+			"another user's device",
+			func(u *api.RecordUpload) { u.DeviceID = otherUser.Device.ID },
+			rejected,
+			api.RecordReasonInvalidSignature,
+		},
 		{"another user's id", func(u *api.RecordUpload) { u.UserID = otherUser.ID }, rejected, api.RecordReasonInvalidSignature},
 		{"wrong MAC", func(u *api.RecordUpload) { u.QrMac = "0000000000000000" }, rejected, api.RecordReasonInvalidCode},
 		{"unknown site", func(u *api.RecordUpload) { u.SiteID = "000000000000" }, rejected, api.RecordReasonInvalidCode},

@@ -24,7 +24,11 @@ type listRow struct {
 }
 
 // ListTimesheets returns a page of totals per person. Only the shifts of the people on the page are summed.
-func (s *Service) ListTimesheets(ctx context.Context, principal auth.Principal, params api.ListTimesheetsParams) (api.TimesheetPage, error) {
+func (s *Service) ListTimesheets(
+	ctx context.Context,
+	principal auth.Principal,
+	params api.ListTimesheetsParams,
+) (api.TimesheetPage, error) {
 	var page api.TimesheetPage
 	after, err := paging.DecodeCursor[listKey](params.Cursor)
 	if err != nil {

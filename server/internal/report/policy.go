@@ -36,7 +36,11 @@ func loadOvertimePolicy(tx *gorm.DB, orgID string) (timesheet.OvertimePolicy, er
 
 	var policy timesheet.OvertimePolicy
 	for _, row := range rows {
-		settings := timesheet.OvertimeSettings{WeekStart: weekdays[row.WeekStart], WeeklyMinutes: row.WeeklyMinutes, DailyMinutes: row.DailyMinutes}
+		settings := timesheet.OvertimeSettings{
+			WeekStart:     weekdays[row.WeekStart],
+			WeeklyMinutes: row.WeeklyMinutes,
+			DailyMinutes:  row.DailyMinutes,
+		}
 		if row.ThroughDate == nil {
 			policy.Current = settings
 		} else {

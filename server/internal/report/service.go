@@ -41,7 +41,12 @@ func NewService(db *gorm.DB, timeSource clock.Clock, poolSize int) *Service {
 }
 
 // GetTimesheet returns one person's days.
-func (s *Service) GetTimesheet(ctx context.Context, principal auth.Principal, userID string, params api.GetTimesheetParams) (api.Timesheet, error) {
+func (s *Service) GetTimesheet(
+	ctx context.Context,
+	principal auth.Principal,
+	userID string,
+	params api.GetTimesheetParams,
+) (api.Timesheet, error) {
 	var result api.Timesheet
 	query := Query{From: params.From, To: params.To, SiteID: params.SiteID, UserID: &userID}
 	err := s.read(ctx, principal, query, func(snapshot *Snapshot) error {

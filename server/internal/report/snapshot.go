@@ -26,7 +26,12 @@ type Snapshot struct {
 }
 
 func openSnapshot(tx *gorm.DB, principal auth.Principal, query Query, now time.Time) (*Snapshot, error) {
-	snapshot := &Snapshot{DB: tx, Selection: timesheet.Selection{From: query.From.Time, To: query.To.Time}, orgID: principal.OrgID, now: now}
+	snapshot := &Snapshot{
+		DB:        tx,
+		Selection: timesheet.Selection{From: query.From.Time, To: query.To.Time},
+		orgID:     principal.OrgID,
+		now:       now,
+	}
 	if query.UserID != nil {
 		user, err := auth.FindAccessibleUser(tx, principal, *query.UserID)
 		if err != nil {

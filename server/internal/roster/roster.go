@@ -63,7 +63,8 @@ func (s *Service) ListUnregistered(ctx context.Context, principal auth.Principal
 func (s *Service) DeleteEntry(ctx context.Context, principal auth.Principal, entryID string) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var deleted []model.RosterEntry
-		if err := tx.Clauses(clause.Returning{}).Where("org_id = ? AND id = ?", principal.OrgID, entryID).Delete(&deleted).Error; err != nil {
+		err := tx.Clauses(clause.Returning{}).Where("org_id = ? AND id = ?", principal.OrgID, entryID).Delete(&deleted).Error
+		if err != nil {
 			return err
 		}
 		if len(deleted) == 0 {

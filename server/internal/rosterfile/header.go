@@ -33,13 +33,17 @@ var titleSynonyms = map[titleKind][]string{
 		"vollständiger Name", "Vor- und Nachname", "Name, Vorname", "Mitarbeitername",
 		"ad soyad", "adı soyadı", "ad ve soyad", "isim soyisim", "tam ad", "personel adı", "çalışan adı",
 	},
-	titleName:           {"name", "nombre", "nombres", "ad", "adı", "isim"},
-	titleFirstName:      {"first name", "given name", "forename", "nombre de pila", "Vorname"},
-	titleLastName:       {"last name", "surname", "family name", "apellido", "apellidos", "primer apellido", "apellido 1", "apellido paterno", "Nachname", "Familienname", "soyad", "soyadı", "soyisim"},
+	titleName:      {"name", "nombre", "nombres", "ad", "adı", "isim"},
+	titleFirstName: {"first name", "given name", "forename", "nombre de pila", "Vorname"},
+	titleLastName: {
+		"last name", "surname", "family name", "apellido", "apellidos", "primer apellido", "apellido 1", "apellido paterno",
+		"Nachname", "Familienname", "soyad", "soyadı", "soyisim",
+	},
 	titleSecondLastName: {"segundo apellido", "apellido 2", "apellido materno"},
 	titleEmployee:       {"employee", "empleado", "trabajador", "Mitarbeiter", "personel", "çalışan"},
 	titleWorkEmail: {
-		"work e-mail", "work e-mail address", "e-mail (work)", "business e-mail", "company e-mail", "correo de trabajo", "correo corporativo",
+		"work e-mail", "work e-mail address", "e-mail (work)", "business e-mail", "company e-mail",
+		"correo de trabajo", "correo corporativo",
 		"dienstliche E-Mail", "geschäftliche E-Mail", "E-Mail (geschäftlich)", "iş e-postası", "kurumsal e-posta",
 	},
 	titleEmail: {

@@ -46,7 +46,8 @@ func (s *Server) SetDatabaseAvailable(isAvailable bool) {
 	name := connectionConfig.Database
 	require.NoError(s.t, runMaintenanceStatement(fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", name, isAvailable)))
 	if !isAvailable {
-		require.NoError(s.t, runMaintenanceStatement("SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", name))
+		err := runMaintenanceStatement("SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", name)
+		require.NoError(s.t, err)
 	}
 }
 

@@ -74,10 +74,11 @@ func TestDayFiguresDoNotDependOnTheRange(t *testing.T) {
 			loaded := slices.DeleteFunc(slices.Clone(shifts), func(shift timesheet.Shift) bool {
 				return shift.WorkDate.Before(lookbackDate)
 			})
+			selection := timesheet.Selection{From: expected.Date, To: generatedPeriod.To}
 
-			actual := timesheet.ComputePayrollDays(loaded, policy, timesheet.Selection{From: expected.Date, To: generatedPeriod.To}, reportTime)
+			actual := timesheet.ComputePayrollDays(loaded, policy, selection, reportTime)
 
-			whole := timesheet.ComputePayrollDays(shifts, policy, timesheet.Selection{From: expected.Date, To: generatedPeriod.To}, reportTime)
+			whole := timesheet.ComputePayrollDays(shifts, policy, selection, reportTime)
 			require.Equal(t, expected, actual[0])
 			require.Equal(t, timesheet.SumDays(whole...), timesheet.SumDays(actual...))
 		}
@@ -122,8 +123,9 @@ func TestOvertimeFallsOnTheSiteOfTheLatestShift(t *testing.T) {
 		{WorkDate: firstMonday, SiteID: "south", EntryAt: firstMonday.Add(13 * time.Hour), ExitAt: firstMonday.Add(17 * time.Hour)},
 	}
 	policy := timesheet.OvertimePolicy{Current: timesheet.OvertimeSettings{WeeklyMinutes: 2400, DailyMinutes: 480}}
+	selection := timesheet.Selection{From: firstMonday, To: firstMonday, SiteID: "south"}
 
-	days := timesheet.ComputePayrollDays(shifts, policy, timesheet.Selection{From: firstMonday, To: firstMonday, SiteID: "south"}, reportTime)
+	days := timesheet.ComputePayrollDays(shifts, policy, selection, reportTime)
 
 	assert.Equal(t, api.TimeTotals{WorkedMinutes: 240, RegularMinutes: 120, OvertimeMinutes: 120}, timesheet.SumDays(days...))
 }
