@@ -106,6 +106,7 @@ CREATE TABLE sites (
     id           identifier PRIMARY KEY,
     org_id       identifier NOT NULL REFERENCES organisations,
     name         text NOT NULL,
+    sort_name    text COLLATE "C" NOT NULL,
     lat          double precision NOT NULL,
     lng          double precision NOT NULL,
     radius_m     integer NOT NULL CHECK (radius_m BETWEEN 50 AND 1000),
@@ -114,7 +115,7 @@ CREATE TABLE sites (
     created_at   timestamptz NOT NULL,
     deleted_at   timestamptz
 );
-CREATE INDEX sites_by_name ON sites (org_id, name, id);
+CREATE INDEX sites_by_name ON sites (org_id, sort_name, id);
 
 -- The values that a site had until replaced_at. The current values are in sites.
 CREATE TABLE site_versions (

@@ -7,6 +7,7 @@ type Site struct {
 	ID          string
 	OrgID       string
 	Name        string
+	SortName    string
 	Lat         float64
 	Lng         float64
 	RadiusM     int

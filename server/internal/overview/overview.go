@@ -30,7 +30,7 @@ const selectSites = `
 	LEFT JOIN displays ON displays.site_id = sites.id AND displays.revoked_at IS NULL
 	WHERE sites.org_id = ? AND sites.deleted_at IS NULL
 	GROUP BY sites.id
-	ORDER BY lower(sites.name), sites.id`
+	ORDER BY sites.sort_name, sites.id`
 
 // Service reads the overview and the presence list.
 type Service struct {

@@ -14,6 +14,7 @@ import (
 	"shiftmark/server/internal/identifier"
 	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/organisation"
+	"shiftmark/server/internal/search"
 	"shiftmark/server/internal/textinput"
 	"shiftmark/server/internal/timezone"
 )
@@ -58,7 +59,7 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, siteID s
 				return err
 			}
 		}
-		if err := tx.Select("name", "lat", "lng", "radius_m", "rotation_sec", "time_zone").Updates(&updated).Error; err != nil {
+		if err := tx.Select("name", "sort_name", "lat", "lng", "radius_m", "rotation_sec", "time_zone").Updates(&updated).Error; err != nil {
 			return err
 		}
 		return auditAndPublish(tx, principal, api.AuditActionSiteUpdated, extractInput(previous), extractInput(updated))
@@ -107,7 +108,7 @@ func applyInput(site model.Site, input api.SiteInput) (model.Site, error) {
 	if !isTimeZoneName(input.TimeZone) {
 		return site, apperror.NewInvalid("timeZone", "must be an IANA time zone name, such as Europe/Berlin")
 	}
-	site.Name, site.Lat, site.Lng = name, input.Lat, input.Lng
+	site.Name, site.SortName, site.Lat, site.Lng = name, search.Fold(name), input.Lat, input.Lng
 	site.RadiusM, site.RotationSec, site.TimeZone = input.RadiusM, input.RotationSec, input.TimeZone
 	return site, nil
 }

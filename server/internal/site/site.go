@@ -23,8 +23,8 @@ type Service struct {
 }
 
 type sortKey struct {
-	Name string
-	ID   string
+	SortName string
+	ID       string
 }
 
 // NewService returns a Service.
@@ -40,14 +40,14 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 	}
 	query := selectExisting(s.db.WithContext(ctx), principal.OrgID)
 	if after != nil {
-		query = query.Where("(lower(name), id) > (lower(?), ?)", after.Name, after.ID)
+		query = query.Where("(sort_name, id) > (?, ?)", after.SortName, after.ID)
 	}
 	limit := paging.GetLimit(params.Limit)
 	var sites []model.Site
-	if err := query.Order("lower(name), id").Limit(limit + 1).Find(&sites).Error; err != nil {
+	if err := query.Order("sort_name, id").Limit(limit + 1).Find(&sites).Error; err != nil {
 		return api.SitePage{}, err
 	}
-	sites, nextCursor := paging.Cut(sites, limit, func(site model.Site) sortKey { return sortKey{Name: site.Name, ID: site.ID} })
+	sites, nextCursor := paging.Cut(sites, limit, func(site model.Site) sortKey { return sortKey{SortName: site.SortName, ID: site.ID} })
 	return api.SitePage{Items: paging.MapRows(sites, convertSite), NextCursor: nextCursor}, nil
 }
 

@@ -65,9 +65,9 @@ func TestNameOfUnicodeSpacesIsRefused(t *testing.T) {
 	admin.Post("/sites", input).RequireInvalidField("name")
 }
 
-func TestListIsPagedByNameIgnoringCase(t *testing.T) {
+func TestListIsPagedByNameIgnoringCaseAndDiacritics(t *testing.T) {
 	server, organisation, admin := startWithAdmin(t)
-	for _, name := range []string{"Yard", "annex", "Depot", "Depot", "clinic"} {
+	for _, name := range []string{"Yard", "annex", "Depot", "Depot", "Çorlu"} {
 		server.CreateSite(organisation, func(site *model.Site) { site.Name = name })
 	}
 	server.CreateSite(server.CreateOrganisation())
@@ -78,7 +78,7 @@ func TestListIsPagedByNameIgnoringCase(t *testing.T) {
 		actual, cursor = append(actual, page.Items[0].Name), page.NextCursor
 	}
 
-	require.Equal(t, []string{"annex", "clinic", "Depot", "Depot", "Yard"}, actual)
+	require.Equal(t, []string{"annex", "Çorlu", "Depot", "Depot", "Yard"}, actual)
 }
 
 func TestUpdateKeepsThePreviousValuesAsAVersion(t *testing.T) {
@@ -105,6 +105,17 @@ func TestUpdateStoresZeroCoordinates(t *testing.T) {
 	admin.Put("/sites/"+expected.ID, input).RequireStatus(http.StatusOK)
 
 	require.Equal(t, expected, testkit.Decode[api.Site](admin.Get("/sites/"+expected.ID), http.StatusOK))
+}
+
+func TestRenamedSiteIsSortedByItsNewName(t *testing.T) {
+	server, organisation, admin := startWithAdmin(t)
+	server.CreateSite(organisation, func(site *model.Site) { site.Name = "Berlin" })
+	input := newInput()
+	input.Name = "Ávila"
+
+	admin.Put("/sites/"+createSite(admin).ID, input).RequireStatus(http.StatusOK)
+
+	require.Equal(t, "Ávila", testkit.Decode[api.SitePage](admin.Get("/sites"), http.StatusOK).Items[0].Name)
 }
 
 func TestRenamingAddsNoVersion(t *testing.T) {
@@ -170,8 +181,8 @@ func TestChangeIsAnnouncedToEmployees(t *testing.T) {
 
 func TestConcurrentRequestsCannotPassTheSiteLimit(t *testing.T) {
 	server, organisation, admin := startWithAdmin(t)
-	server.Exec(`INSERT INTO sites (id, org_id, name, lat, lng, radius_m, rotation_sec, time_zone, created_at)
-		SELECT lpad(number::text, 12, '0'), ?, 'Site', 0, 0, 100, 30, 'UTC', ? FROM generate_series(1, 499) AS number`,
+	server.Exec(`INSERT INTO sites (id, org_id, name, sort_name, lat, lng, radius_m, rotation_sec, time_zone, created_at)
+		SELECT lpad(number::text, 12, '0'), ?, 'Site', 'site', 0, 0, 100, 30, 'UTC', ? FROM generate_series(1, 499) AS number`,
 		organisation.ID, testkit.StartTime)
 
 	actual := testkit.CountOutcomes(3, func(int) *testkit.Response { return admin.Post("/sites", newInput()) })

@@ -81,6 +81,7 @@ func (s *Server) CreateSite(organisation model.Organisation, edits ...func(*mode
 		RadiusM: 100, RotationSec: 30, TimeZone: "UTC", CreatedAt: s.Clock.Now().AddDate(-1, 0, 0),
 	}
 	applyEdits(&site, edits)
+	site.SortName = search.Fold(site.Name)
 	s.Insert(&site)
 	return site
 }
