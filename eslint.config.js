@@ -51,6 +51,14 @@ const ALL_ICON_FONTS = {
   message: 'This entry bundles every icon font. Use components/Icon.',
 };
 
+const TEXT_PROPS =
+  /^(aria-label|label|title|subtitle|message|description|hint|footnote|placeholder)$|(Label|Hint)$/;
+
+const UNTRANSLATED_TEXT = {
+  selector: `JSXText[value=/[A-Za-z]/], JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=/[A-Za-z]/]`,
+  message: 'Text that users see or hear comes from locales/. Use t().',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'coverage/', 'screenshots/', 'server/', '**/generated/']),
   expoConfig,
@@ -68,6 +76,7 @@ module.exports = defineConfig([
     files: APP_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': ['error', UNTRANSLATED_TEXT],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': ['error', { paths: [ALL_ICON_FONTS], patterns: [NATIVE_MODULES] }],
     },

@@ -51,7 +51,7 @@ function StartupGate({ children }) {
 export function Root({ adapters, routes, location, onRuntime, children }) {
   const [i18n] = useState(() => createI18n());
   const [runtime] = useState(() =>
-    createRuntime(adapters, { translate: (key, options) => i18n.t(key, options) }),
+    createRuntime(adapters, { getText: (key, options) => i18n.t(key, options) }),
   );
 
   useEffect(() => {

@@ -57,7 +57,13 @@ export function startLifecycle(dependencies) {
     followConnectivity(dependencies),
     followAppState(dependencies),
     followSession(dependencies),
-    startReminder({ stores, clock, translate, notifications: adapters.notifications }),
+    startReminder({
+      stores,
+      clock,
+      translate,
+      notifications: adapters.notifications,
+      appState: adapters.appState,
+    }),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

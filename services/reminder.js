@@ -17,20 +17,21 @@ function getDueTime(stores, now) {
  * Keeps one local notification scheduled for as long as the user is clocked in.
  * Returns a function that stops following the stores; the notification outlives the app.
  */
-export function startReminder({ stores, clock, notifications, translate }) {
+export function startReminder({ stores, clock, notifications, appState, translate }) {
   let appliedKey;
 
   const updateReminder = coalesceCalls(async () => {
     const dueTime = getDueTime(stores, clock.now());
-    const { reminderHours, language } = stores.preferences.getState();
-    const key = dueTime && `${dueTime} ${language}`;
+    const { reminderHours } = stores.preferences.getState();
+    const title = translate('notifications:reminder.title');
+    const key = dueTime && `${dueTime} ${title}`;
     if (key === appliedKey) return;
     try {
       await notifications.cancel(REMINDER_ID);
       if (dueTime > clock.now()) {
         await notifications.schedule({
           id: REMINDER_ID,
-          title: translate('notifications:reminder.title'),
+          title,
           body: translate('notifications:reminder.body', { count: reminderHours }),
           delayMs: dueTime - clock.now(),
         });
@@ -41,9 +42,9 @@ export function startReminder({ stores, clock, notifications, translate }) {
     }
   });
 
-  const subscriptions = [stores.session, stores.preferences, stores.history, stores.queue].map(
-    (store) => store.subscribe(updateReminder),
-  );
+  // `appState` is a source because the phone's language can change while the app is inactive.
+  const sources = [stores.session, stores.preferences, stores.history, stores.queue, appState];
+  const subscriptions = sources.map((source) => source.subscribe(updateReminder));
   updateReminder();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,3 +1,4 @@
+import { resolveLanguage } from '../locales/languages.js';
 import { createConnectivityStore } from '../stores/connectivity.js';
 import { createFilters } from '../stores/filters.js';
 import { createPreferences } from '../stores/preferences.js';
@@ -17,8 +18,11 @@ import { createSync } from './sync.js';
 
 const ACCOUNT_REJECTION_REASONS = ['device_revoked', 'account_inactive'];
 
-/** Builds the stores and services of one phone from its adapters. Nothing runs before `start()`. */
-export function createRuntime(adapters, { translate = (key) => key } = {}) {
+/**
+ * Builds the stores and services of one phone from its adapters. Nothing runs before `start()`.
+ * `getText` is i18next's `t`.
+ */
+export function createRuntime(adapters, { getText = (key) => key } = {}) {
   const { storage, secureStorage } = adapters;
   let activeRun = null;
 
@@ -30,6 +34,15 @@ export function createRuntime(adapters, { translate = (key) => key } = {}) {
   const queryClient = createQueryClient({ onMutationSuccess: () => sync.handleMutationSuccess() });
   const sessionState = createSessionState({ storage, secureStorage, deviceKeys, onUserChange });
   const { getToken, store: sessionStore } = sessionState;
+
+  // i18next's current language changes only after React renders, too late for a store subscriber.
+  function translate(key, options) {
+    const { language } = preferences.store.getState();
+    return getText(key, {
+      ...options,
+      lng: resolveLanguage(language, adapters.locale.getLanguageTags()),
+    });
+  }
 
   const api = createApiClient({
     baseUrl: adapters.config.apiUrl,

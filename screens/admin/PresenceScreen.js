@@ -21,9 +21,12 @@ import { PersonFilters } from '../../components/timesheets/PersonFilters';
 import { useFormat } from '../../hooks/format';
 import { usePresence } from '../../hooks/overview';
 import { useRollCall } from '../../hooks/rollCall';
+import { foldSearchText } from '../../utils/searchText';
 
 function matchesSearch({ fullName, employeeNo }, search) {
-  return [fullName, employeeNo].some((text) => text.toLowerCase().includes(search.toLowerCase()));
+  return [fullName, employeeNo].some((text) =>
+    foldSearchText(text).includes(foldSearchText(search)),
+  );
 }
 
 function Placeholder({ query, search }) {
