@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/actions';
+import { openTab, pressButton } from '../../support/actions';
 import { setUpWorld } from '../../support/world';
 
 const world = setUpWorld();
@@ -80,12 +80,13 @@ describe('a scheduled reminder', () => {
 
   beforeEach(async () => {
     await employee.scan(await organisation.createSite(), '2027-01-13T07:00:00Z');
-    const { runtime } = await world.renderApp({ phone, path: '/settings' });
+    const { runtime } = await world.renderApp({ phone, path: '/home' });
     await act(async () => runtime.stores.preferences.setState({ reminderHours: 9 }));
     await waitForReminderTitle('Noch bei der Arbeit?');
   });
 
   test('follows the choice in Settings', async () => {
+    await openTab('Optionen');
     await selectTurkish();
 
     await waitForReminderTitle('Hâlâ işte misiniz?');
