@@ -26,6 +26,13 @@ export function PeriodStepper({ period, onChange }) {
   const isCurrent = range.to >= today;
   const { unit } = period;
 
+  // The current period has no anchor date, so that it still follows today after a resume.
+  function showNextPeriod() {
+    const nextPeriod = shiftPeriod({ unit, anchorDate: range.from }, 1);
+    const isNextCurrent = shiftPeriod(nextPeriod, 1).anchorDate > today;
+    onChange(isNextCurrent ? { unit, anchorDate: null } : nextPeriod);
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -47,7 +54,7 @@ export function PeriodStepper({ period, onChange }) {
         icon="chevron-forward"
         label={t(`common:period.next.${unit}`)}
         isDisabled={isCurrent}
-        onPress={() => onChange(shiftPeriod({ unit, anchorDate: range.from }, 1))}
+        onPress={showNextPeriod}
       />
     </View>
   );

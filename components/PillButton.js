@@ -34,6 +34,7 @@ export function PillButton({ title, icon, isSelected, accessibilityLabel = title
 const styles = StyleSheet.create({
   target: {
     flexShrink: 1,
+    minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
     borderRadius: SIZE.touchTarget / 2,

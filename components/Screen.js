@@ -1,10 +1,11 @@
 import { use } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants/layout';
 import { BottomInsetContext, WorkspaceContext } from '../contexts/ScreenContext';
 import { useTheme } from '../hooks/theme';
+import { InputScrollView } from './InputScrollView';
 import { ScreenFooter } from './ScreenFooter';
 import { BackHeader, TabHeader } from './ScreenHeader';
 import { columnStyle, useScrollProps } from './useScrollProps';
@@ -12,12 +13,12 @@ import { columnStyle, useScrollProps } from './useScrollProps';
 function ScrollingBody({ onRefresh, contentStyle, children }) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps({ onRefresh });
   return (
-    <ScrollView
+    <InputScrollView
       {...scrollProps}
       contentContainerStyle={[contentContainerStyle, styles.content, contentStyle]}
     >
       {children}
-    </ScrollView>
+    </InputScrollView>
   );
 }
 

@@ -1,12 +1,12 @@
-import { use, useEffect, useMemo } from 'react';
+import { use, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   PanResponder,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -27,6 +27,7 @@ import { RegisterSheetContext } from '../contexts/SheetHost';
 import { SurfaceContext, ThemeContext } from '../contexts/ThemeContext';
 import { useTheme } from '../hooks/theme';
 import { IconButton } from './IconButton';
+import { InputScrollView } from './InputScrollView';
 import { Text } from './Text';
 
 const ENTER_DURATION_MS = 240;
@@ -51,6 +52,20 @@ function useDragToClose(onClose) {
   return { dragStyle, panHandlers };
 }
 
+/** Subscribes once: Android calls the newest listener first, which must be the topmost overlay's. */
+function useAndroidBackButton(onClose) {
+  const handleBackPress = useEffectEvent(() => {
+    onClose?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  }, []);
+}
+
 function SheetPanel({ onClose, title, footer, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -59,15 +74,9 @@ function SheetPanel({ onClose, title, footer, children }) {
   const { dragStyle, panHandlers } = useDragToClose(onClose);
 
   useEffect(() => registerSheet(), [registerSheet]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  // KeyboardAvoidingView learns only of a keyboard that opens later, so an open one would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBackButton(onClose);
 
   return (
     <KeyboardAvoidingView
@@ -110,13 +119,13 @@ function SheetPanel({ onClose, title, footer, children }) {
             ) : null}
           </View>
           <SurfaceContext value="card">
-            <ScrollView
+            <InputScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </InputScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </SurfaceContext>
         </Animated.View>

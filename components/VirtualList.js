@@ -1,8 +1,11 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/layout';
+import { InputScrollView } from './InputScrollView';
 import { ListCell } from './ListGroup';
 import { useScrollProps } from './useScrollProps';
+
+const renderScrollView = (props) => <InputScrollView {...props} />;
 
 function CardSeparator() {
   return <View style={styles.separator} />;
@@ -43,6 +46,9 @@ export function VirtualList({
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={empty ? <View style={styles.empty}>{empty}</View> : null}
       initialNumToRender={14}
+      renderScrollComponent={renderScrollView}
+      // Android's default detaches a row that the keyboard clips, which takes the focus from its field.
+      removeClippedSubviews={false}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { ConfirmDialog } from '../components/ConfirmDialog';
+import { ModalBackground } from '../components/ModalBackground';
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
 
 const SNACKBAR_DURATION_MS = 4000;
@@ -18,6 +19,8 @@ export function FeedbackProvider({ children }) {
   const feedback = useMemo(
     () => ({
       showSnackbar(message, action) {
+        // The keyboard would cover the snackbar.
+        Keyboard.dismiss();
         AccessibilityInfo.announceForAccessibility(message);
         // A new key restarts the timeout when one message replaces another.
         setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
@@ -43,7 +46,7 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <ModalBackground isCovered={confirmation !== null}>{children}</ModalBackground>
       {snackbar && (
         <Snackbar
           key={snackbar.key}

@@ -59,6 +59,11 @@ export function Root({ adapters, routes, location, onRuntime, children }) {
     return runtime.stop;
   }, [runtime]);
 
+  // The manifest must allow rotation for Display mode, and `initialOrientation` applies to iOS only.
+  useEffect(() => {
+    adapters.orientation.lockPortrait();
+  }, [adapters]);
+
   useEffect(() => {
     onRuntime?.(runtime);
   }, [onRuntime, runtime]);

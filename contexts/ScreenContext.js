@@ -5,3 +5,6 @@ export const WorkspaceContext = createContext(null);
 
 /** The height, in points, that system bars cover at the bottom of a screen's scrolling content. */
 export const BottomInsetContext = createContext(0);
+
+/** A function that keeps a focused field's view visible, and returns the function that stops it. */
+export const RegisterFieldContext = createContext(null);

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+
+import { ModalBackground } from '../components/ModalBackground';
 
 /** A function that counts one open sheet and returns the function that uncounts it. */
 export const RegisterSheetContext = createContext(null);
@@ -16,12 +17,8 @@ export function SheetHost({ children }) {
   return (
     <RegisterSheetContext value={registerSheet}>
       <Portal.Host>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
+        <ModalBackground isCovered={openSheetCount > 0}>{children}</ModalBackground>
       </Portal.Host>
     </RegisterSheetContext>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

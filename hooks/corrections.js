@@ -1,8 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '../services/apiError';
 import { toDraft } from '../utils/correctionDraft';
 import { listCorrectionOptions } from '../utils/correctionOptions';
 import { toDaySummary } from '../utils/daySummary';
@@ -107,10 +105,9 @@ export function useCorrectionSituation({ userId, date, record: knownRecord, reco
 
 /**
  * Returns `saveCorrection({ changes, reason })`: the user's request, or a direct edit of `person`'s
- * time, which also closes the `request` that it replaces.
+ * time, which approves `request`, if given, with these changes in place of its own.
  */
 export function useSaveCorrection({ person, request }) {
-  const { t } = useTranslation();
   const { api, adapters } = useRuntime();
   const lastAttempt = useRef(null);
 
@@ -123,22 +120,12 @@ export function useSaveCorrection({ person, request }) {
     return lastAttempt.current.id;
   }
 
-  // An edit on top of another administrator's approval would add the time twice.
-  async function requireOpenRequest() {
-    const { status } = await api.call('getCorrection', { params: { id: request.id } });
-    if (status === 'open') return;
-    throw new ApiError({ code: 'already_decided', message: `request status is ${status}` });
-  }
-
-  return async (content) => {
+  return (content) => {
     const body = { ...content, id: getCorrectionId(content) };
     if (!person) return api.call('requestCorrection', { body });
-    if (request) await requireOpenRequest();
-    await api.call('applyCorrection', { params: { id: person.id }, body });
-    if (!request) return;
-    await api.call('decideCorrection', {
-      params: { id: request.id },
-      body: { decision: 'reject', note: t('corrections:replacedNote') },
+    return api.call('applyCorrection', {
+      params: { id: person.id },
+      body: { ...body, replacesId: request?.id },
     });
   };
 }

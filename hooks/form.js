@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from './errors';
-import { useConfirmation } from './feedback';
+import { useConfirmation, useErrorSnackbar } from './feedback';
 
 /**
  * A react-hook-form form whose `submit` runs `onSubmit(values)` as a mutation. A failure keeps the
@@ -20,6 +21,15 @@ export function useApiForm({ onSubmit, onSuccess, errorFields = {}, ...options }
   const form = useForm(options);
   const mutation = useMutation({ mutationFn: (values) => onSubmit(values) });
   const { isSubmitting, isDirty } = form.formState;
+  const showError = useErrorSnackbar();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function getErrorField(error) {
     const name = errorFields[error.code] ?? errorFields[error.field] ?? error.field;
@@ -32,7 +42,10 @@ export function useApiForm({ onSubmit, onSuccess, errorFields = {}, ...options }
       result = await mutation.mutateAsync(values);
     } catch (error) {
       const name = getErrorField(error);
-      if (name) form.setError(name, { message: getErrorMessage(error) }, { shouldFocus: true });
+      // The user can leave during a slow request, and must still learn that it failed.
+      if (!isMounted.current) showError(error);
+      else if (name)
+        form.setError(name, { message: getErrorMessage(error) }, { shouldFocus: true });
       return;
     }
     form.reset(values);

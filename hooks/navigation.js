@@ -1,8 +1,16 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Returns a function that goes back, or to the start screen when a link opened this one. */
+/**
+ * Returns a function that leaves this screen: back, or to the start when a link opened it. Once the
+ * user has left, it does nothing, so that a slow save cannot close the screen they are on by then.
+ */
 export function useGoBack() {
   const router = useRouter();
-  return useCallback(() => (router.canGoBack() ? router.back() : router.replace('/')), [router]);
+  const navigation = useNavigation();
+  return useCallback(() => {
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }, [navigation, router]);
 }

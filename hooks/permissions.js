@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useRuntime } from './runtime';
+import { useAppState, useRuntime } from './runtime';
 
 const REQUESTABLE_STATUSES = ['undetermined', 'denied'];
 
@@ -31,7 +31,7 @@ function startPermissionChange(adapters, name, status) {
 /**
  * Returns the `statuses` of camera, location, screenLock and notifications (undefined until read),
  * and `changePermission(name)`, which shows the system prompt or else opens the system settings.
- * The runtime refetches queries on resume, so a change made in the settings shows on return.
+ * They are read again whenever the app becomes active, so a change in the settings shows on return.
  */
 export function usePermissions() {
   const { adapters } = useRuntime();
@@ -39,6 +39,7 @@ export function usePermissions() {
     queryKey: ['permissions'],
     queryFn: () => readStatuses(adapters),
     staleTime: 0,
+    enabled: useAppState() === 'active',
   });
 
   async function changePermission(name) {

@@ -1,10 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { selectLocalRecords } from '../stores/queue';
-import { isDateInRange, listDates } from '../utils/period';
-import { buildRecordDays, findOpenShift, getWorkDate, mergeRecords } from '../utils/recordDays';
+import { addDaysToDate, isDateInRange, listDates } from '../utils/period';
+import {
+  addPairingMargin,
+  buildRecordDays,
+  findOpenShift,
+  getWorkDate,
+  mergeRecords,
+} from '../utils/recordDays';
 import { getScanTime, PAIRING_WINDOW_MS } from '../utils/timesheet';
 import { useClockValue, useRuntime, useSession, useToday } from './runtime';
 
@@ -54,16 +60,29 @@ function useIsRangeLoaded({ from, to }) {
   );
 }
 
+/** Tells whether the cache holds the records that decide the status and the hours on `date`. */
+export function useIsDayLoaded(date) {
+  return useIsRangeLoaded({ from: addDaysToDate(date, -1), to: date });
+}
+
+/** Tells whether the phone holds any record of the user, in whatever period. */
+export function useHasRecords() {
+  const { serverRecords, localRecords } = useCachedRecords();
+  return serverRecords.length + localRecords.length > 0;
+}
+
 /** The user's days in a range of work dates: cached at once, then refreshed from the server. */
 export function useRecords({ from, to }) {
   const { history, queue } = useRuntime();
   const isActive = useSession((state) => state.phase === 'active');
   const isComplete = useIsRangeLoaded({ from, to });
-  const [isRefreshing, setIsRefreshing] = useState(false);
+
   const { error, refetch } = useQuery({
     queryKey: ['records', 'own', from, to],
     // The records go to the history cache; the query holds only the state of the request.
-    queryFn: ({ signal }) => history.fetchRange({ from, to }, signal).then(() => null),
+    // The margin is fetched too, or an outdated record beside the range could pair into it.
+    queryFn: ({ signal }) =>
+      history.fetchRange(addPairingMargin({ from, to }), signal).then(() => null),
     enabled: isActive,
   });
 
@@ -73,21 +92,13 @@ export function useRecords({ from, to }) {
     [cachedDays, from, to],
   );
 
-  const refresh = useCallback(async () => {
-    setIsRefreshing(true);
-    await Promise.all([queue.flush(), refetch()]);
-    setIsRefreshing(false);
-  }, [queue, refetch]);
-
   return {
     days,
     workedMinutes: days.reduce((sum, day) => sum + day.workedMinutes, 0),
     pendingMinutes: days.reduce((sum, day) => sum + day.pendingMinutes, 0),
     isComplete,
-    isLoading: !isComplete && !error,
-    isRefreshing,
     error,
-    refresh,
+    refresh: () => Promise.all([queue.flush(), refetch()]),
   };
 }
 

@@ -1,11 +1,12 @@
-import { useContext, useEffect, useState } from 'react';
+import { useCallback, useContext, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { RuntimeContext } from '../contexts/RuntimeContext';
 import { selectIsOnline } from '../stores/connectivity';
 import { selectUnsentCount } from '../stores/queue';
 import { MINUTE_MS } from '../utils/duration';
-import { getPhoneDate } from '../utils/timestamp';
+import { sortByScanTime } from '../utils/timesheet';
+import { getCurrentDate } from '../utils/workday';
 
 export function useRuntime() {
   return useContext(RuntimeContext);
@@ -48,7 +49,8 @@ export function useClockValue(selectValue, intervalMs = MINUTE_MS) {
   const { clock, adapters } = useRuntime();
   const [value, setValue] = useState(() => selectValue(clock.now()));
 
-  useEffect(() => {
+  // A layout effect, so that no frame shows the value of the previous `selectValue`.
+  useLayoutEffect(() => {
     let timerId;
     function updateValue() {
       const now = clock.now();
@@ -71,7 +73,16 @@ export function useNow(intervalMs = MINUTE_MS) {
   return useClockValue(Number, intervalMs);
 }
 
-/** Returns the phone's date as 'yyyy-MM-dd'. */
+const selectLastScannedAt = ({ records }) => sortByScanTime(records).at(-1)?.scannedAt;
+
+/** Returns the current date as 'yyyy-MM-dd': the site's around a shift, otherwise the phone's. */
 export function useToday() {
-  return useClockValue(getPhoneDate);
+  const lastScannedAt = useStore(useRuntime().stores.history, selectLastScannedAt);
+  return useClockValue(useCallback((now) => getCurrentDate(now, lastScannedAt), [lastScannedAt]));
+}
+
+/** Returns 'active', 'inactive' or 'background'. */
+export function useAppState() {
+  const { appState } = useRuntime().adapters;
+  return useSyncExternalStore(appState.subscribe, appState.getState);
 }

@@ -1,11 +1,46 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createScanFlow } from '../services/scan/scanFlow';
-import { useRuntime } from './runtime';
+import { MINUTE_MS } from '../utils/duration';
+import { getScanTime } from '../utils/timesheet';
+import { useAppState, useClockValue, useRuntime } from './runtime';
+
+// Long enough to read the result twice, and far shorter than the time to the next scan.
+const RESULT_TIMEOUT_MS = 15 * MINUTE_MS;
+
+/**
+ * Vibrates once for each change of `feedback`. iOS does not vibrate while the camera runs, nor while
+ * the fading Face ID prompt keeps the app inactive, so this waits for the render and for the app.
+ */
+function useVibration(feedback) {
+  const { haptics } = useRuntime().adapters;
+  const isActive = useAppState() === 'active';
+  const playedFeedback = useRef(null);
+
+  useEffect(() => {
+    if (feedback === playedFeedback.current || (feedback && !isActive)) return;
+    playedFeedback.current = feedback;
+    if (feedback === 'success') haptics.notifySuccess();
+    if (feedback === 'error') haptics.notifyError();
+  }, [haptics, feedback, isActive]);
+}
+
+/**
+ * Calls `onTimeout` when the result of `record` is old. Otherwise an app that is resumed at the end
+ * of the shift would show the morning's result as if it were new. A rejection stays until it is read.
+ */
+export function useResultTimeout(record, onTimeout) {
+  const endTime =
+    record.serverStatus === 'rejected' ? Infinity : getScanTime(record) + RESULT_TIMEOUT_MS;
+  const hasTimedOut = useClockValue(useCallback((now) => now >= endTime, [endTime]));
+  useEffect(() => {
+    if (hasTimedOut) onTimeout();
+  }, [hasTimedOut, onTimeout]);
+}
 
 /** Runs a scan flow for as long as the screen has focus. Returns the flow and its state. */
 export function useScanFlow() {
@@ -28,11 +63,7 @@ export function useScanFlow() {
     }, [flow]),
   );
 
-  // In an effect, so that the camera is already unmounted: iOS does not vibrate while it runs.
-  useEffect(() => {
-    if (state.feedback === 'success') runtime.adapters.haptics.notifySuccess();
-    if (state.feedback === 'error') runtime.adapters.haptics.notifyError();
-  }, [runtime, state.feedback]);
+  useVibration(state.feedback);
 
   return { flow, state };
 }

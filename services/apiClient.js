@@ -3,7 +3,7 @@ import { create as createAxios, isCancel } from 'axios';
 import { ApiError, createOfflineError } from './apiError.js';
 import { OPERATIONS } from './generated/operations.js';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const MAXIMUM_PAGE_SIZE = 500;
 
 /**

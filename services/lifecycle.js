@@ -38,11 +38,12 @@ function followConnectivity({ adapters, stores, liveEvents, sync }) {
   });
 }
 
-function followAppState({ adapters, clock, liveEvents, sync }) {
+function followAppState({ adapters, clock, sessionState, liveEvents, sync }) {
   let wasInBackground = adapters.appState.getState() === 'background';
   return adapters.appState.subscribe((appState) => {
     clock.save();
     if (appState === 'background') wasInBackground = true;
+    if (appState === 'active') sessionState.retryFailedLoad();
     if (appState !== 'active' || !wasInBackground) return;
     wasInBackground = false;
     liveEvents.reconnect();

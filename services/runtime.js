@@ -130,6 +130,7 @@ export function createRuntime(adapters, { getText = (key) => key } = {}) {
         adapters,
         stores,
         clock,
+        sessionState,
         deviceKeys,
         liveEvents,
         sync,

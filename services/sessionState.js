@@ -16,6 +16,7 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
   /** `{ token, userId }` of a user, or `{ token, display }` of a display. */
   let credentials = null;
   let isTokenRejected = false;
+  let hasLoadFailed = false;
   let lastRevision = 0;
   let appliedRevision = 0;
 
@@ -28,6 +29,7 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
   function setCredentials(newCredentials) {
     credentials = newCredentials;
     isTokenRejected = false;
+    hasLoadFailed = false;
     return credentials ? storedCredentials.tryWrite(credentials) : storedCredentials.tryRemove();
   }
 
@@ -58,9 +60,30 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
     await Promise.all([...writes, onUserChange(null)]);
   }
 
+  /** Restores the session with no request. A profile without its token asks for the password. */
+  async function load() {
+    hasLoadFailed = false;
+    const [savedCredentials, profile] = await Promise.all([
+      storedCredentials.readOrThrow().catch(() => {
+        hasLoadFailed = true;
+        return null;
+      }),
+      storedProfile.read(),
+    ]);
+    credentials = savedCredentials;
+    if (credentials?.display) {
+      store.setState({ phase: 'display', display: credentials.display });
+    } else if (profile && (!credentials || credentials.userId === profile.me.id)) {
+      await setUser(profile.me, { isAdministratorOnly: profile.isAdministratorOnly });
+    } else {
+      store.setState(SIGNED_OUT_STATE);
+    }
+  }
+
   return {
     store,
     createRevision,
+    load,
     setUser,
     getToken: () => credentials?.token ?? null,
     hasUserToken: () => Boolean(credentials?.userId),
@@ -68,20 +91,9 @@ export function createSessionState({ storage, secureStorage, deviceKeys, onUserC
     setDisplay: ({ token, display }) =>
       replaceUser({ token, display }, { phase: 'display', display }),
 
-    /** Restores the session with no request. A profile without its token asks for the password. */
-    async load() {
-      const [savedCredentials, profile] = await Promise.all([
-        storedCredentials.read(),
-        storedProfile.read(),
-      ]);
-      credentials = savedCredentials;
-      if (credentials?.display) {
-        store.setState({ phase: 'display', display: credentials.display });
-      } else if (profile && (!credentials || credentials.userId === profile.me.id)) {
-        await setUser(profile.me, { isAdministratorOnly: profile.isAdministratorOnly });
-      } else {
-        store.setState(SIGNED_OUT_STATE);
-      }
+    /** iOS can launch the app while the phone is locked, when secure storage cannot be read. */
+    async retryFailedLoad() {
+      if (hasLoadFailed) await load();
     },
 
     /** Applies what an API response says about `token`, unless the session has changed since. */

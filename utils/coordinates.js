@@ -1,13 +1,13 @@
+import { roundCoordinate } from './signedMessage.js';
+
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE_PATTERN = new RegExp(
   String.raw`^([-+]?)(${NUMBER})(?:\s*°(?:\s*(${NUMBER})['′’](?:\s*(${NUMBER})["″”])?)?)?\s*([NSEW]?)$`,
 );
 const DECIMAL_COMMA_NUMBER_PATTERN = /^[-+]?\d+,\d+$/;
 const SEPARATOR_PATTERN = /[\s,;]+/g;
-const DECIMAL_COUNT = 6;
 
 const parseNumber = (text = '0') => Number(text.replace(',', '.'));
-const roundDegrees = (degrees) => Number(degrees.toFixed(DECIMAL_COUNT));
 
 /** Returns signed degrees, or null. `hemispheres` holds the positive letter, then the negative. */
 function parseAngle(text, hemispheres) {
@@ -17,7 +17,7 @@ function parseAngle(text, hemispheres) {
   const [degrees, minutes, seconds] = [degreesText, minutesText, secondsText].map(parseNumber);
   if (hemisphere && (sign || !hemispheres.includes(hemisphere))) return null;
   if (minutes >= 60 || seconds >= 60) return null;
-  const magnitude = roundDegrees(degrees + minutes / 60 + seconds / 3600);
+  const magnitude = roundCoordinate(degrees + minutes / 60 + seconds / 3600);
   return sign === '-' || hemisphere === hemispheres[1] ? -magnitude : magnitude;
 }
 
@@ -46,5 +46,5 @@ export function parseCoordinates(input) {
 }
 
 export function formatCoordinates({ lat, lng }) {
-  return `${roundDegrees(lat)}, ${roundDegrees(lng)}`;
+  return `${roundCoordinate(lat)}, ${roundCoordinate(lng)}`;
 }

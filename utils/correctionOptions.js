@@ -1,8 +1,13 @@
 import { addWallClockMinutes, findTimeBefore, toWallClockTime } from './correctionDraft.js';
 import { HOUR_MS, MINUTE_MS } from './duration.js';
 import { getShiftProblem } from './recordStatus.js';
-import { getScanTime, PAIRING_WINDOW_MS } from './timesheet.js';
-import { formatOffsetTimestamp, getLocalTime, getOffsetMinutes } from './timestamp.js';
+import { FIXED_EXIT_WINDOW_MS, getScanTime, PAIRING_WINDOW_MS } from './timesheet.js';
+import {
+  formatOffsetTimestamp,
+  getLocalTime,
+  getOffsetMinutes,
+  toMinutesOfDay,
+} from './timestamp.js';
 
 // An option is one answer to "What happened?": `{ key, drafts }`, prefilled so that the user only
 // has to check it. Options are ordered by likelihood.
@@ -12,9 +17,6 @@ const DEFAULT_SHIFT_MINUTES = 480;
 const USUAL_START_TOLERANCE_MINUTES = 180;
 const MINUTES_PER_DAY = 1440;
 const SUGGESTION_STEP_MINUTES = 5;
-const FIXED_EXIT_WINDOW_MS = 24 * HOUR_MS;
-
-const toMinutesOfDay = (clockTime) => Date.parse(`1970-01-01T${clockTime}Z`) / MINUTE_MS;
 
 const roundToStep = (minutes) =>
   Math.round(minutes / SUGGESTION_STEP_MINUTES) * SUGGESTION_STEP_MINUTES;

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
@@ -6,11 +5,12 @@ import { es } from 'date-fns/locale/es';
 import { tr } from 'date-fns/locale/tr';
 import { parseISO } from 'date-fns/parseISO';
 
+import { addDaysToDate } from './period.js';
+import { getDateAtOffset, getLocalDate, getPhoneDate, padTwoDigits } from './timestamp.js';
+
 const DATE_LOCALES = { en: enUS, es, de, tr };
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-
-const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Splits `totalMinutes` into whole `hours` and two-digit `minutes`. */
 export function splitMinutes(totalMinutes) {
@@ -22,7 +22,7 @@ export function splitMinutes(totalMinutes) {
 
 /** Returns 'yyyy-MM-dd': as written in a string, or in the phone's zone for epoch milliseconds. */
 function getDatePart(value) {
-  return typeof value === 'number' ? format(value, 'yyyy-MM-dd') : value.slice(0, 10);
+  return typeof value === 'number' ? getPhoneDate(value) : getLocalDate(value);
 }
 
 function getTimePart(value) {
@@ -59,10 +59,10 @@ export function createFormatters({ t, language, uses24HourClock, getNow }) {
   function formatRecentDateTime(value) {
     const date = getDatePart(value);
     const time = formatTime(value);
-    if (date === getDatePart(getNow())) return t('common:format.todayAt', { time });
-    if (date === getDatePart(addDays(getNow(), -1).getTime())) {
-      return t('common:format.yesterdayAt', { time });
-    }
+    const today =
+      typeof value === 'number' ? getPhoneDate(getNow()) : getDateAtOffset(getNow(), value);
+    if (date === today) return t('common:format.todayAt', { time });
+    if (date === addDaysToDate(today, -1)) return t('common:format.yesterdayAt', { time });
     const style = isCurrentYear(value) ? 'short' : 'medium';
     return t('common:format.dateTime', { date: formatDate(value, style), time });
   }

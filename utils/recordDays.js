@@ -11,6 +11,14 @@ import { getLocalDate } from './timestamp.js';
 // An entry can pair with an exit 24 hours later, and a site's date can differ from the phone's.
 const PAIRING_MARGIN_DAYS = 2;
 
+/** Returns `range` with the dates on both sides whose records can pair with those inside it. */
+export function addPairingMargin({ from, to }) {
+  return {
+    from: addDaysToDate(from, -PAIRING_MARGIN_DAYS),
+    to: addDaysToDate(to, PAIRING_MARGIN_DAYS),
+  };
+}
+
 /** Returns the server's work date, or the local date of a record that the server has not stored. */
 export function getWorkDate(record) {
   return record.workDate ?? getLocalDate(record.scannedAt);
@@ -50,6 +58,12 @@ export function buildRecordDays(sourceRecords, options) {
     const dayShifts = shiftsByDate.get(date) ?? [];
     return { ...summariseDay(date, dayShifts), shifts: dayShifts, records: dayRecords };
   });
+}
+
+/** Returns the ascending `days` with an empty day for each of `dates` that they lack. */
+export function addEmptyDays(days, dates) {
+  const emptyDays = dates.map((date) => ({ ...summariseDay(date, []), shifts: [], records: [] }));
+  return groupByDate([...days, ...emptyDays], (day) => day.date).map(([, [day]]) => day);
 }
 
 export function findOpenShift(days) {

@@ -4,7 +4,7 @@ import { getLocalDate } from './timestamp.js';
 // The server implements the same function; server/api/vectors/timesheet.json holds both equal.
 
 export const PAIRING_WINDOW_MS = 16 * HOUR_MS;
-const FIXED_EXIT_WINDOW_MS = 24 * HOUR_MS;
+export const FIXED_EXIT_WINDOW_MS = 24 * HOUR_MS;
 
 export function isCountedRecord(record) {
   return record.serverStatus !== 'rejected' && !record.isVoided;

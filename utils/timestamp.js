@@ -3,7 +3,7 @@ import { MINUTE_MS } from './duration.js';
 // An offset timestamp is RFC 3339 with the site's UTC offset. Its date and clock time are read
 // from the text itself, so the app needs no time zone database.
 
-const padTwoDigits = (value) => String(value).padStart(2, '0');
+export const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Returns 'yyyy-MM-dd' at the timestamp's own offset. */
 export function getLocalDate(timestamp) {
@@ -15,17 +15,18 @@ export function getLocalTime(timestamp) {
   return timestamp.slice(11, 16);
 }
 
+/** Returns the minutes since midnight of the clock time 'HH:mm'. */
+export function toMinutesOfDay(clockTime) {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
 /** Returns the offset in minutes east of UTC. */
 export function getOffsetMinutes(timestamp) {
   const match = /([+-])(\d\d):(\d\d)$/.exec(timestamp);
   if (!match) return 0;
   const [, sign, hours, minutes] = match;
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
-}
-
-/** Returns a Date whose local fields equal the timestamp's. For formatting only: it is another instant. */
-export function toWallClockDate(timestamp) {
-  return new Date(timestamp.slice(0, 19));
 }
 
 /** `offsetMinutes` is east of UTC and defaults to the phone's offset at `epochMs`. */
@@ -42,4 +43,9 @@ export function formatOffsetTimestamp(
 /** Returns 'yyyy-MM-dd' in the phone's time zone. */
 export function getPhoneDate(epochMs) {
   return getLocalDate(formatOffsetTimestamp(epochMs));
+}
+
+/** Returns 'yyyy-MM-dd' of the instant `epochMs` at the offset of `timestamp`. */
+export function getDateAtOffset(epochMs, timestamp) {
+  return getLocalDate(formatOffsetTimestamp(epochMs, getOffsetMinutes(timestamp)));
 }

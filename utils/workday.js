@@ -1,9 +1,26 @@
 import { HOUR_MS, roundToMinutes } from './duration.js';
-import { getScanTime, sumDurationMs } from './timesheet.js';
-import { getLocalDate, getLocalTime } from './timestamp.js';
+import { getScanTime, PAIRING_WINDOW_MS, sumDurationMs } from './timesheet.js';
+import {
+  getDateAtOffset,
+  getLocalDate,
+  getLocalTime,
+  getPhoneDate,
+  padTwoDigits,
+  toMinutesOfDay,
+} from './timestamp.js';
 
 const DAYTIME_START_HOUR = 6;
 const MINIMUM_SPAN_HOURS = 12;
+
+/**
+ * Returns the date at the site of a record that can still be paired, else the phone's date. Work
+ * dates are the site's, and the phone may be set to another time zone. An older `lastScannedAt` is
+ * not used, since its offset may predate a daylight-saving change.
+ */
+export function getCurrentDate(now, lastScannedAt) {
+  const isRecent = now - Date.parse(lastScannedAt) <= PAIRING_WINDOW_MS;
+  return isRecent ? getDateAtOffset(now, lastScannedAt) : getPhoneDate(now);
+}
 
 /**
  * Returns the latest of the ascending `shifts` if it is running or ended `today`. For a night shift,
@@ -30,10 +47,7 @@ export function sumMinutes(shifts, state) {
   return roundToMinutes(sumDurationMs(shifts, state));
 }
 
-function getEntryHour({ entry }) {
-  const [hours, minutes] = getLocalTime(entry.scannedAt).split(':').map(Number);
-  return hours + minutes / 60;
-}
+const getEntryHour = ({ entry }) => toMinutesOfDay(getLocalTime(entry.scannedAt)) / 60;
 
 /**
  * Lays one day's shifts on an axis of at least 12 hours: 06:00 to 18:00 when they fit in it.
@@ -54,7 +68,7 @@ export function buildTimeline(shifts) {
 
   return {
     labels: [0, 0.5, 1].map(
-      (fraction) => `${String((startHour + fraction * spanHours) % 24).padStart(2, '0')}:00`,
+      (fraction) => `${padTwoDigits((startHour + fraction * spanHours) % 24)}:00`,
     ),
     segments: timedShifts.map((shift, index) => ({
       id: shift.entry.id,

@@ -154,6 +154,22 @@ test('a queue that cannot be read at launch is sent once it can', async () => {
   expect(rig.server.records.size).toBe(1);
 });
 
+test('a launch while the phone is locked restores the session once the app is active', async () => {
+  await rig.setOnline(false);
+  await rig.scan();
+  rig.phone.appState.setState('background');
+  const getItem = jest.fn().mockRejectedValue(new Error('user interaction is not allowed'));
+  await rig.launch({ secureStorage: { ...rig.phone.secureStorage, getItem } });
+  await rig.setOnline(true);
+
+  getItem.mockImplementation(rig.phone.secureStorage.getItem);
+  rig.phone.appState.setState('active');
+  await rig.waitUntilIdle();
+
+  expect(rig.getSession()).toMatchObject({ phase: 'active', canScan: true, isExpired: false });
+  expect(rig.server.records.size).toBe(1);
+});
+
 describe('a second user on the same phone', () => {
   beforeEach(async () => {
     await rig.scan();

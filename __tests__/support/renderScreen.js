@@ -22,6 +22,6 @@ export async function renderScreen(Component) {
       <View testID="started" />
     </Root>,
   );
-  await screen.findByTestId('started');
+  await screen.findByTestId('started', { includeHiddenElements: true });
   return phone;
 }

@@ -4,9 +4,9 @@ import { createFormatters } from '../../utils/format';
 // Local time, so that "today" is 14 January in any time zone that the tests run in.
 const NOW = new Date(2027, 0, 14, 12, 0).getTime();
 
-function createFormat({ language = 'en', uses24HourClock = true } = {}) {
+function createFormat({ language = 'en', uses24HourClock = true, now = NOW } = {}) {
   const t = createI18n().getFixedT(language);
-  return createFormatters({ t, language, uses24HourClock, getNow: () => NOW });
+  return createFormatters({ t, language, uses24HourClock, getNow: () => now });
 }
 
 const format = createFormat();
@@ -48,10 +48,14 @@ test.each([
 test.each([
   ['2027-01-14T08:03:00Z', 'today 08:03'],
   ['2027-01-13T17:12:00Z', 'yesterday 17:12'],
+  ['2027-01-15T00:30:00+14:00', 'today 00:30'],
+  ['2027-01-14T08:00:00+14:00', 'yesterday 08:00'],
   ['2027-01-11T08:00:00Z', '11 Jan, 08:00'],
   ['2026-12-30T08:00:00Z', '30 Dec 2026, 08:00'],
 ])('the recent time %s is %s', (timestamp, expected) => {
-  expect(format.formatRecentDateTime(timestamp)).toBe(expected);
+  const { formatRecentDateTime } = createFormat({ now: Date.parse('2027-01-14T12:00:00Z') });
+
+  expect(formatRecentDateTime(timestamp)).toBe(expected);
 });
 
 test.each([

@@ -3,9 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, OptionList, Screen, SubmitButton, Text } from '..';
+import { Button, ListGroup, OptionList, Screen, SubmitButton, Text } from '..';
 import { SPACING } from '../../constants/layout';
-import { useCorrectionPreview, useSaveCorrection } from '../../hooks/corrections';
+import { useMe } from '../../hooks/account';
+import { useCorrectionPreview, useOpenRequests, useSaveCorrection } from '../../hooks/corrections';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm, useUnsavedChangesGuard } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
@@ -21,6 +22,7 @@ import { DayBadges } from '../time/DayBadges';
 import { ShiftTimes } from '../time/ShiftTimes';
 import { CorrectionPreview } from './CorrectionPreview';
 import { DraftFields } from './DraftFields';
+import { OpenRequestRow } from './OpenRequestRow';
 import { ReasonField } from './ReasonField';
 
 const LIKELY_OPTION_COUNT = 3;
@@ -82,6 +84,7 @@ export function CorrectionForm({ situation: latestSituation, preferred }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
+  const me = useMe();
   // A reload in the background must not replace the options that the user is choosing from.
   const [situation] = useState(latestSituation);
   const { person, request, options, sites } = situation;
@@ -105,6 +108,9 @@ export function CorrectionForm({ situation: latestSituation, preferred }) {
 
   const [optionKey, drafts] = useWatch({ control: form.control, name: ['optionKey', 'drafts'] });
   const date = getChosenDate(drafts) ?? situation.workDate;
+  const openRequest = useOpenRequests(person?.id ?? me?.id).data?.find(
+    ({ id, workDate }) => workDate === date && id !== request?.id,
+  );
   const hasChange = !drafts.every(isUnchanged);
   const preview = useCorrectionPreview({
     userId: person?.id,
@@ -132,6 +138,11 @@ export function CorrectionForm({ situation: latestSituation, preferred }) {
       }
     >
       <SituationHeading date={date} situation={situation} />
+      {openRequest && (
+        <ListGroup>
+          <OpenRequestRow request={openRequest} />
+        </ListGroup>
+      )}
       {options.length > 1 && (
         <OptionChoice options={options} value={optionKey} onChange={selectOption} />
       )}

@@ -10,6 +10,13 @@ import { MINUTE_MS } from '../../utils/duration';
 // The sheet covers the code, so an abandoned one must not stay open.
 const IDLE_TIMEOUT_MS = MINUTE_MS;
 
+// Anyone can use a wall display, so it must neither save nor suggest an administrator's password.
+const NO_AUTOFILL_PROPS = {
+  autoComplete: 'off',
+  textContentType: 'none',
+  importantForAutofill: 'no',
+};
+
 /** `onClose` must be a stable function. */
 export function UnlockSheet({ onClose }) {
   const { t } = useTranslation();
@@ -30,8 +37,18 @@ export function UnlockSheet({ onClose }) {
       <Text variant="paragraph" tone="secondary">
         {t('display:unlock.message')}
       </Text>
-      <EmailField form={form} limits={FIELD_LIMITS.LoginRequest.email} nextField="password" />
-      <PasswordField form={form} limits={FIELD_LIMITS.LoginRequest.password} isLast />
+      <EmailField
+        form={form}
+        limits={FIELD_LIMITS.LoginRequest.email}
+        nextField="password"
+        {...NO_AUTOFILL_PROPS}
+      />
+      <PasswordField
+        form={form}
+        limits={FIELD_LIMITS.LoginRequest.password}
+        isLast
+        {...NO_AUTOFILL_PROPS}
+      />
       <SubmitButton form={form} title={t('display:unlock.confirm')} />
     </Sheet>
   );

@@ -17,9 +17,9 @@ export function useFieldBoxStyle({ hasError, isFocused }) {
 }
 
 /** Places a label above a control, and its error or hint below. */
-export function Field({ label, hint, error, style, children }) {
+export function Field({ ref, label, hint, error, style, children }) {
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       {label ? (
         <Text variant="label" tone="secondary" style={styles.inset}>
           {label}

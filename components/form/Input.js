@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { FONT_FAMILY, MAX_FONT_SCALE } from '../../constants/typography';
+import { RegisterFieldContext } from '../../contexts/ScreenContext';
 import { useTheme } from '../../hooks/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -26,13 +27,21 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(error), isFocused });
 
+  const registerField = use(RegisterFieldContext);
+  const fieldRef = useRef(null);
+
+  useEffect(
+    () => (isFocused ? registerField?.(fieldRef.current) : undefined),
+    [isFocused, registerField],
+  );
+
   function handleBlur(event) {
     setIsFocused(false);
     onBlur?.(event);
   }
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field ref={fieldRef} label={label} hint={hint} error={error} style={style}>
       <View style={[boxStyle, trailing ? styles.boxWithTrailing : null]}>
         {icon && <Icon name={icon} tone="secondary" />}
         <TextInput

@@ -1,23 +1,16 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner } from '..';
+import { useMe } from '../../hooks/account';
+import { useOpenRequests } from '../../hooks/corrections';
 import { useFormat } from '../../hooks/format';
+import { useOpenHistory } from '../../hooks/history';
 import { useRuntime, useSession, useUnsentCount } from '../../hooks/runtime';
 import { addDaysToDate } from '../../utils/period';
-import { getShiftProblem } from '../../utils/recordStatus';
+import { getDayProblem } from '../../utils/recordStatus';
 
 const PROBLEM_NOTICE_DAY_COUNT = 7;
-
-function useOpenHistory() {
-  const router = useRouter();
-  const { filters } = useRuntime();
-  return (anchorDate) => {
-    filters.setPeriod('history', { unit: 'week', anchorDate });
-    router.navigate('/history');
-  };
-}
 
 /** Says what keeps records on the phone: an expired session, no connection, or damaged storage. */
 export function QueueNotices() {
@@ -30,7 +23,7 @@ export function QueueNotices() {
 
   function handleUnreadablePress() {
     queue.archiveUnreadable();
-    openHistory(null);
+    openHistory();
   }
 
   return (
@@ -64,25 +57,26 @@ export function QueueNotices() {
   );
 }
 
-/** Points to the latest recent shift whose time is not counted, while it is easy to remember. */
+/** Points to the latest recent day with time that is not counted and not yet asked for. */
 export function ProblemNotice({ days, today }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const openHistory = useOpenHistory();
+  const openRequests = useOpenRequests(useMe()?.id).data ?? [];
   const earliestDate = addDaysToDate(today, -PROBLEM_NOTICE_DAY_COUNT);
-  const shift = days
-    .filter((day) => day.date >= earliestDate)
-    .flatMap((day) => day.shifts)
-    .filter(getShiftProblem)
-    .pop();
-  if (!shift) return null;
+  const day = days
+    .filter(
+      ({ date }) => date >= earliestDate && !openRequests.some(({ workDate }) => workDate === date),
+    )
+    .findLast(getDayProblem);
+  if (!day) return null;
 
   return (
     <Banner
       tone="warning"
-      title={t(`home:problem.${getShiftProblem(shift)}`, { date: formatDate(shift.date, 'full') })}
+      title={t(`home:problem.${getDayProblem(day)}`, { date: formatDate(day.date, 'full') })}
       message={t('home:problem.message')}
-      onPress={() => openHistory(shift.date)}
+      onPress={() => openHistory(day.date)}
     />
   );
 }

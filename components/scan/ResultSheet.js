@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, DetailRow, IconTile, ListGroup, Sheet, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
-import { useCachedDays } from '../../hooks/records';
-import { useAnnouncement, useOpenCorrection } from '../../hooks/scan';
+import { useCachedDays, useIsDayLoaded } from '../../hooks/records';
+import { useAnnouncement, useOpenCorrection, useResultTimeout } from '../../hooks/scan';
 import { findShift } from '../../utils/recordDays';
 import { getSyncStatus } from '../../utils/recordStatus';
 import { getLocalDate } from '../../utils/timestamp';
@@ -96,12 +96,16 @@ function ResultDetails({ record, day }) {
 export function ResultSheet({ record, isSending, onScanAgain, onClose }) {
   const { t } = useTranslation();
   const openCorrection = useOpenCorrection();
-  const days = useCachedDays(getLocalDate(record.scannedAt));
+  const date = getLocalDate(record.scannedAt);
+  const days = useCachedDays(date);
+  const isDayLoaded = useIsDayLoaded(date);
   const status = getResultStatus(record, isSending);
-  const shift = findShift(days, record.id);
-  const day = days.find(({ date }) => date === shift?.date);
+  // Without the earlier records, an exit would be shown with a total of zero.
+  const shift = isDayLoaded ? findShift(days, record.id) : undefined;
+  const day = days.find((candidate) => candidate.date === shift?.date);
   const suspectShift = findSuspectShift(days, shift);
   const isRejected = status === 'rejected';
+  useResultTimeout(record, onClose);
 
   const footer = (
     <>

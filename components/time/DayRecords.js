@@ -1,21 +1,18 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow, ListGroup, ListRow } from '..';
+import { ActionRow, ListGroup } from '..';
 import { useFormat } from '../../hooks/format';
 import { findShift } from '../../utils/recordDays';
-import { getShiftProblem } from '../../utils/recordStatus';
+import { findUnreplacedRejection, getShiftProblem } from '../../utils/recordStatus';
+import { OpenRequestRow } from '../corrections/OpenRequestRow';
 import { RecordRow } from '../records';
 
 /** Returns the route parameters of the correction that `day` needs, or null. */
 function getCorrectionParams(day) {
   if (day.shifts.some(getShiftProblem)) return { date: day.date };
-  const rejectedRecord = day.records.findLast(
-    (record) => record.serverStatus === 'rejected' && !record.isVoided,
-  );
-  // A rejected scan beside a shift was repeated successfully, and needs nothing.
-  if (!rejectedRecord || day.shifts.length > 0) return null;
-  return { date: day.date, recordId: rejectedRecord.id };
+  const rejectedRecord = findUnreplacedRejection(day);
+  return rejectedRecord ? { date: day.date, recordId: rejectedRecord.id } : null;
 }
 
 /**
@@ -56,15 +53,7 @@ export function DayRecords({ day, userId, openRequest, isLocked = false, hasTota
           onPress={() => router.push(`/records/${record.id}`)}
         />
       ))}
-      {openRequest && (
-        <ListRow
-          icon="hourglass-outline"
-          tone="warning"
-          title={t('history:day.correctionRequested')}
-          subtitle={t('history:day.awaitingAnswer')}
-          onPress={() => router.push(`/corrections/${openRequest.id}`)}
-        />
-      )}
+      {openRequest && <OpenRequestRow request={openRequest} />}
       {correctionParams && (
         <ActionRow
           icon="create-outline"

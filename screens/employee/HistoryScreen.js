@@ -18,17 +18,18 @@ import {
 } from '../../components';
 import { DayRecords } from '../../components/time/DayRecords';
 import { useOpenRequests } from '../../hooks/corrections';
-import { useRecords } from '../../hooks/records';
+import { useHasRecords, useRecords } from '../../hooks/records';
 import { useFilters, useIsOnline, useRuntime, useSession, useToday } from '../../hooks/runtime';
-import { listDates } from '../../utils/period';
+import { isDateInRange, listDates } from '../../utils/period';
+import { addEmptyDays } from '../../utils/recordDays';
 
-function EmptyPeriod({ unit, isCurrent, onAddTime }) {
+function EmptyPeriod({ unit, isNewEmployee, onAddTime }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={isCurrent ? 'qr-code-outline' : 'calendar-clear-outline'}
-      title={isCurrent ? t('history:empty.current.title') : t(`history:empty.past.${unit}`)}
-      message={isCurrent ? t('history:empty.current.message') : t('history:empty.past.message')}
+      icon={isNewEmployee ? 'qr-code-outline' : 'calendar-clear-outline'}
+      title={isNewEmployee ? t('history:empty.current.title') : t(`history:empty.past.${unit}`)}
+      message={isNewEmployee ? t('history:empty.current.message') : t('history:empty.past.message')}
     >
       <Button variant="text" size="small" title={t('history:addMissingTime')} onPress={onAddTime} />
     </EmptyState>
@@ -44,9 +45,14 @@ export function HistoryScreen() {
   const today = useToday();
   const period = useFilters((state) => state.history);
   const range = usePeriodRange(period);
-  const { days, isComplete, error, refresh } = useRecords(range);
-  const openRequests = useOpenRequests(me?.id).data;
-  const isCurrent = range.to >= today;
+  const { days: recordDays, isComplete, error, refresh } = useRecords(range);
+  const isNewEmployee = !useHasRecords() && range.to >= today;
+  const openRequests = useOpenRequests(me?.id).data ?? [];
+  // A request to add a whole shift concerns a day that has no records.
+  const requestDates = openRequests
+    .map(({ workDate }) => workDate)
+    .filter((date) => isComplete && isDateInRange(date, range));
+  const days = addEmptyDays(recordDays, requestDates);
   const hasDays = days.length > 0;
 
   // The form starts on the last past day without records, the likeliest one to be missing.
@@ -66,7 +72,9 @@ export function HistoryScreen() {
 
   function renderPlaceholder() {
     if (isComplete) {
-      return <EmptyPeriod unit={period.unit} isCurrent={isCurrent} onAddTime={addMissingTime} />;
+      return (
+        <EmptyPeriod unit={period.unit} isNewEmployee={isNewEmployee} onAddTime={addMissingTime} />
+      );
     }
     return error ? <ErrorState error={error} onRetry={refresh} /> : <ListSkeleton />;
   }
@@ -97,7 +105,7 @@ export function HistoryScreen() {
             day={day}
             hasTotal={isComplete}
             isLocked={day.date <= me?.lockedThrough}
-            openRequest={openRequests?.find(({ workDate }) => workDate === day.date)}
+            openRequest={openRequests.find(({ workDate }) => workDate === day.date)}
           />
         )}
         header={renderNotice()}

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   EmptyState,
   ErrorState,
@@ -13,7 +14,7 @@ import { ProblemNotice, QueueNotices } from '../../components/home/HomeNotices';
 import { LatestRecords } from '../../components/home/LatestRecords';
 import { StatusCard } from '../../components/home/StatusCard';
 import { useFormat } from '../../hooks/format';
-import { useRecords } from '../../hooks/records';
+import { useIsDayLoaded, useRecords } from '../../hooks/records';
 import { useClockValue, useSession, useToday, useUnsentCount } from '../../hooks/runtime';
 import { addDaysToDate } from '../../utils/period';
 import { findCurrentShift } from '../../utils/workday';
@@ -28,22 +29,23 @@ function getDayPart(now) {
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
 
-function HomeContent({ records: { days, isComplete, error, refresh }, today }) {
+function HomeContent({ records: { days, error, refresh }, today }) {
   const { t } = useTranslation();
   const isExpired = useSession((session) => session.isExpired);
   const unsentCount = useUnsentCount();
+  const isStatusKnown = useIsDayLoaded(today);
   // A notice about the queue already explains why nothing could be refreshed.
   const refreshNotice = !isExpired && unsentCount === 0 && (
     <RefreshErrorBanner error={error} onRetry={refresh} />
   );
 
+  if (!isStatusKnown && !error) return <ListSkeleton cardCount={1} rowCount={2} />;
   if (days.length === 0) {
-    if (!isComplete && !error) return <ListSkeleton cardCount={1} rowCount={2} />;
     return (
       <>
         <QueueNotices />
-        {isComplete && refreshNotice}
-        {isComplete ? (
+        {isStatusKnown && refreshNotice}
+        {isStatusKnown ? (
           <EmptyState
             icon="qr-code-outline"
             title={t('home:empty.title')}
@@ -61,14 +63,18 @@ function HomeContent({ records: { days, isComplete, error, refresh }, today }) {
   const workDate = currentShift?.date ?? today;
   return (
     <>
-      <StatusCard
-        shifts={shifts.filter((shift) => shift.date === workDate)}
-        currentShift={currentShift}
-        isOvernight={workDate < today}
-      />
+      {isStatusKnown ? (
+        <StatusCard
+          shifts={shifts.filter((shift) => shift.date === workDate)}
+          currentShift={currentShift}
+          isOvernight={workDate < today}
+        />
+      ) : (
+        <Banner title={t('home:notLoaded.title')} message={t('home:notLoaded.message')} />
+      )}
       <QueueNotices />
       {refreshNotice}
-      <ProblemNotice days={days} today={today} />
+      {isStatusKnown && <ProblemNotice days={days} today={today} />}
       <LatestRecords days={days} workDate={workDate} today={today} />
     </>
   );

@@ -15,12 +15,14 @@ import {
 } from '../../components';
 import { DayRow } from '../../components/time/DayRow';
 import { HoursCard } from '../../components/time/HoursCard';
+import { useOpenHistory } from '../../hooks/history';
 import { useFilters, useRuntime, useSession } from '../../hooks/runtime';
 import { useOwnTimesheet } from '../../hooks/timesheet';
 
 export function HoursScreen() {
   const { t } = useTranslation();
   const router = useRouter();
+  const openHistory = useOpenHistory();
   const { filters } = useRuntime();
   const userId = useSession((session) => session.me?.id);
   const period = useFilters((state) => state.hours);
@@ -28,11 +30,6 @@ export function HoursScreen() {
   const { days, totals, isComplete, isOvertimeUnavailable, error, refresh } =
     useOwnTimesheet(range);
   const hasHours = isComplete && days.length > 0;
-
-  function showInHistory(date) {
-    filters.setPeriod('history', { unit: 'week', anchorDate: date });
-    router.navigate('/history');
-  }
 
   function getFootnote() {
     if (isOvertimeUnavailable) return t('hours:overtimeUnavailable');
@@ -67,7 +64,7 @@ export function HoursScreen() {
       <VirtualList
         items={hasHours ? days : []}
         keyExtractor={(day) => day.date}
-        renderItem={(day) => <DayRow day={day} onPress={() => showInHistory(day.date)} />}
+        renderItem={(day) => <DayRow day={day} onPress={() => openHistory(day.date)} />}
         header={
           isComplete && (
             <>

@@ -97,6 +97,7 @@ function OpenRequest({ correction }) {
 }
 
 function CorrectionDetail({ correction }) {
+  const { t } = useTranslation();
   const router = useRouter();
   const { formatDate } = useFormat();
   return (
@@ -112,6 +113,13 @@ function CorrectionDetail({ correction }) {
           return <ChangeRow key={index} summary={summary} onPress={openRecord} />;
         })}
       </ListGroup>
+      {correction.requestedChanges && (
+        <ListGroup title={t('corrections:detail.requestedChanges')}>
+          {correction.requestedChanges.map((summary, index) => (
+            <ChangeRow key={index} summary={summary} />
+          ))}
+        </ListGroup>
+      )}
       <Conversation correction={correction} />
       {correction.status === 'open' && <OpenRequest correction={correction} />}
     </>

@@ -1,15 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../../utils/duration';
 import { pressButton } from '../../support/actions';
 import { setUpWorld } from '../../support/world';
+import { requestMissingExit } from '../time/fixtures';
 
 const world = setUpWorld();
+let organisation;
 let site;
 let employee;
 
 beforeEach(async () => {
-  const organisation = await world.createOrganisation();
+  organisation = await world.createOrganisation();
   site = await organisation.createSite({ name: 'Depot' });
   employee = await organisation.createEmployee();
 });
@@ -121,4 +123,44 @@ test('a day without records shows the last record and its sync state', async () 
 
   expect(await screen.findByText('Last record')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /16:00/ })).toHaveTextContent(/Exit.*Depot.*Sent/);
+});
+
+test("today is the site's date when the phone is set to another time zone", async () => {
+  const honolulu = await organisation.createSite({ name: 'Pier', timeZone: 'Pacific/Honolulu' });
+  await employee.workShift(honolulu, '2027-01-13T01:00:00Z', '2027-01-13T07:00:00Z');
+
+  await renderHome();
+
+  expect(await screen.findByText('Out since 21:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('6 h 00 min')).toBeOnTheScreen();
+  expect(screen.getByText('worked today')).toBeOnTheScreen();
+});
+
+test('a day whose scans arrived too late is pointed out', async () => {
+  await employee.scan(site, '2027-01-08T08:00:00Z', { receivedAt: '2027-01-12T08:00:00Z' });
+
+  await renderHome();
+
+  expect(await screen.findByText('Scan rejected on Friday 8 January')).toBeOnTheScreen();
+});
+
+test('a missing exit is no longer pointed out once a correction is requested', async () => {
+  await requestMissingExit({ employee, site });
+  const phone = await world.createPhone({ owner: employee });
+  const releaseRequests = phone.network.holdRequests('GET /corrections');
+  await renderHome({ phone });
+  await screen.findByText(/^Missing exit on/);
+
+  releaseRequests();
+
+  await waitFor(() => expect(screen.queryByText(/^Missing exit on/)).not.toBeOnTheScreen());
+});
+
+test('the app is locked to portrait from its launch', async () => {
+  const phone = await world.createPhone({ owner: employee });
+  phone.orientation.allowRotation();
+
+  await renderHome({ phone });
+
+  expect(phone.orientation.isRotationAllowed()).toBe(false);
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../support/actions';
 import { setUpWorld } from '../../support/world';
@@ -143,5 +143,40 @@ describe('on the nights that Berlin changes its clocks', () => {
     await pickValue('Exit time', '02:30');
 
     expect(await screen.findByText(/skipped when the clocks went forward/)).toBeOnTheScreen();
+  });
+});
+
+describe('leaving the form during a slow save', () => {
+  let workplace;
+  let app;
+  let releaseRequest;
+
+  beforeEach(async () => {
+    workplace = await createWorkplace(world);
+    await workplace.employee.scan(workplace.site, '2027-01-11T08:00:00Z');
+    app = await world.renderApp({ as: workplace.employee, path: '/history' });
+    await pressButton(/08:00/);
+    await pressButton('Ask for a correction');
+    await pressButton('Forgot to scan');
+    releaseRequest = app.phone.network.holdRequests('POST /corrections');
+    await pressButton('Send request');
+    await screen.findByRole('button', { name: 'Send request', busy: true });
+    await pressButton('Back');
+    await waitFor(() => expect(app.getPathname()).toMatch('/records/'));
+  });
+
+  test('does not close the screen that the user went back to', async () => {
+    releaseRequest();
+
+    await screen.findByText('Request sent');
+    expect(app.getPathname()).toMatch('/records/');
+  });
+
+  test('still reports a failure', async () => {
+    await workplace.employee.scan(workplace.site, '2027-01-11T16:00:00Z');
+
+    releaseRequest();
+
+    expect(await screen.findByText(/already a record within a minute/)).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '../../support/actions';
@@ -82,7 +84,21 @@ test('a direct edit replaces the request', async () => {
 
   await screen.findByText('Correction saved');
   expect(await fetchTotals(workplace.employee, '2027-01-11')).toMatchObject({ workedMinutes: 420 });
-  expect(await fetchRequest()).toMatchObject({ status: 'declined' });
+  expect(await fetchRequest()).toMatchObject({ status: 'approved' });
+});
+
+test('a request that was approved with another time still shows what was asked for', async () => {
+  await workplace.admin.api.post(`/people/${workplace.employee.id}/corrections`, {
+    id: randomUUID(),
+    replacesId: request.id,
+    changes: [{ ...request.changes[0].change, localTime: '2027-01-11T15:00' }],
+    reason: 'You left at three.',
+  });
+
+  await openRequest(workplace.employee);
+
+  expect(await screen.findByText('Add an exit at 15:00')).toBeOnTheScreen();
+  expect(screen.getByText('Add an exit at 16:00')).toBeOnTheScreen();
 });
 
 test('a direct edit is refused once another administrator has approved the request', async () => {

@@ -42,6 +42,18 @@ export async function requestMissingExit({ employee, site }) {
   });
 }
 
+/** Asks to add a whole shift on Tuesday 12 January, a day without records. */
+export function requestMissingShift({ employee, site }) {
+  return employee.api.post('/corrections', {
+    id: randomUUID(),
+    changes: [
+      { kind: 'add', type: 'entry', siteId: site.id, localTime: '2027-01-12T08:00' },
+      { kind: 'add', type: 'exit', siteId: site.id, localTime: '2027-01-12T16:00' },
+    ],
+    reason: 'Phone at home',
+  });
+}
+
 export async function fetchTotals(person, from, to = from) {
   return (await person.api.get(`/timesheets/${person.id}`, { params: { from, to } })).totals;
 }

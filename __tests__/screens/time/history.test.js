@@ -1,8 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/actions';
+import { HOUR_MS } from '../../../utils/duration';
+import { openTab, pressButton } from '../../support/actions';
 import { setUpWorld } from '../../support/world';
-import { createWorkplace, pressRole, requestMissingExit, workDays } from './fixtures';
+import {
+  createWorkplace,
+  pressRole,
+  requestMissingExit,
+  requestMissingShift,
+  workDays,
+} from './fixtures';
 
 const world = setUpWorld();
 let workplace;
@@ -57,6 +66,61 @@ test('shows an open request in place of the offer to ask again', async () => {
 
   expect(await screen.findByText('Correction requested')).toBeOnTheScreen();
   expect(screen.queryByText('Ask for a correction')).not.toBeOnTheScreen();
+});
+
+test('shows an open request on a day that has no records', async () => {
+  await requestMissingShift(workplace);
+  await renderHistory();
+
+  expect(await screen.findByText('Correction requested')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Tuesday 12' })).toBeOnTheScreen();
+});
+
+test("the correction form points to the day's open request", async () => {
+  await requestMissingShift(workplace);
+
+  await renderHistory({ path: '/corrections/new?date=2027-01-12' });
+
+  expect(await screen.findByText('Correction requested')).toBeOnTheScreen();
+});
+
+test('does not call an employee new on the first day of a week', async () => {
+  await workDays(workplace, ['2027-01-08'], '08:00', '16:00');
+  await renderHistory({ path: '/home' });
+  await screen.findByText('Last record');
+
+  await openTab('History');
+
+  expect(await screen.findByText('No records this week')).toBeOnTheScreen();
+});
+
+test('an outdated record of the week before does not pair into the week shown', async () => {
+  const { admin, employee, site } = workplace;
+  await employee.scan(site, '2027-01-10T20:00:00Z');
+  await employee.workShift(site, '2027-01-11T08:00:00Z', '2027-01-11T16:00:00Z');
+  const { runtime, phone } = await renderHistory();
+  await act(() => runtime.history.fetchRange({ from: '2027-01-10', to: '2027-01-11' }));
+  await admin.api.post(`/people/${employee.id}/corrections`, {
+    id: randomUUID(),
+    changes: [{ kind: 'add', type: 'exit', siteId: site.id, localTime: '2027-01-10T22:00' }],
+    reason: 'Forgot to scan',
+  });
+
+  act(() => phone.push.emit({ type: 'records_changed' }));
+
+  expect(await screen.findByText('8 h 00 min')).toBeOnTheScreen();
+});
+
+test('after stepping back to the current week, a resume next week shows that week', async () => {
+  const { phone } = await renderHistory();
+  await pressButton('Previous week');
+  await pressButton('Next week');
+
+  act(() => phone.appState.setState('background'));
+  await world.advanceTime(7 * 24 * HOUR_MS);
+  act(() => phone.appState.setState('active'));
+
+  expect(await screen.findByText('18 – 24 January')).toBeOnTheScreen();
 });
 
 test('marks a record that a correction added', async () => {
