@@ -16,7 +16,8 @@ import (
 )
 
 // erasureStatements remove everything but the name, the employee number and the times, which an employer must keep.
-// Sessions precede the devices that they refer to.
+// Open correction requests stay too, because they can change the person's last pay. Sessions precede the devices
+// that they refer to.
 var erasureStatements = []string{
 	`DELETE FROM sessions WHERE user_id = @userID`,
 	`DELETE FROM devices WHERE user_id = @userID`,
@@ -24,7 +25,6 @@ var erasureStatements = []string{
 	`DELETE FROM outbox_messages WHERE recipient = @email`,
 	`DELETE FROM roster_entries WHERE org_id = @orgID AND (email = @email OR (employee_no = @employeeNo AND sort_name = @sortName))`,
 	`UPDATE records SET claimed_device_id = NULL, lat = NULL, lng = NULL, signature = NULL WHERE user_id = @userID`,
-	`UPDATE corrections SET status = 'withdrawn', decided_at = @now WHERE user_id = @userID AND status = 'open'`,
 	`UPDATE users
 	SET status = 'deleted', role = 'employee', email = NULL, password_hash = NULL, deletion_requested_at = NULL, deleted_at = @now
 	WHERE id = @userID`,

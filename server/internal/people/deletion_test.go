@@ -93,13 +93,17 @@ func TestDeletionKeepsTheTimes(t *testing.T) {
 	assert.Equal(t, 540, workplace.Employee.LoadDays()[0].WorkedMinutes)
 }
 
-func TestDeletionWithdrawsOpenCorrectionRequests(t *testing.T) {
+func TestCorrectionRequestCanBeApprovedAfterDeletion(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
-	workplace.InsertOpenCorrection(workplace.Employee)
-
+	request := testkit.NewCorrectionRequest(
+		workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"), workplace.NewAddition(api.RecordTypeExit, "2027-01-11T17:00"))
+	workplace.Employee.Post("/corrections", request).RequireStatus(http.StatusCreated)
 	workplace.Admin.DeleteAccount(workplace.Employee)
 
-	assert.Equal(t, 1, workplace.CountRows("corrections WHERE status = 'withdrawn'"))
+	approval := api.CorrectionDecision{Decision: api.DecisionAccept}
+	workplace.Admin.Post("/corrections/"+request.ID+"/decision", approval).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 540, workplace.Employee.LoadDays()[0].WorkedMinutes)
 }
 
 func TestAddressOfADeletedPersonCanRegisterAgain(t *testing.T) {
