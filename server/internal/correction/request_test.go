@@ -123,6 +123,14 @@ func TestSameIDWithOtherChangesIsAConflict(t *testing.T) {
 	workplace.Employee.Post("/corrections", request).RequireError(api.ErrorCodeRecordConflict)
 }
 
+func TestDirectChangeWithTheIDOfAnOpenRequestIsAConflict(t *testing.T) {
+	workplace := testkit.StartWorkplace(t)
+	request := testkit.NewCorrectionRequest(workplace.NewAddition(api.RecordTypeEntry, "2027-01-11T08:00"))
+	workplace.Employee.Post("/corrections", request).RequireStatus(http.StatusCreated)
+
+	workplace.Admin.Post("/people/"+workplace.Employee.ID+"/corrections", request).RequireError(api.ErrorCodeRecordConflict)
+}
+
 func TestOpenRequestsAreLimited(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	for range 50 {

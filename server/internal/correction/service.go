@@ -52,7 +52,8 @@ func (s *Service) Preview(
 
 // Request stores a request about the caller's own time, if its changes can be applied now.
 func (s *Service) Request(ctx context.Context, principal auth.Principal, request api.CorrectionRequest) (api.Correction, error) {
-	return s.createOnce(ctx, principal, principal.UserID, request, func(tx *gorm.DB, row *model.Correction) error {
+	draft := model.Correction{ID: request.ID, UserID: principal.UserID, Reason: request.Reason}
+	return s.createOnce(ctx, principal, draft, request.Changes, func(tx *gorm.DB, row *model.Correction) error {
 		if err := checkOpenRequestCount(tx, principal.UserID); err != nil {
 			return err
 		}
@@ -73,36 +74,34 @@ func (s *Service) Apply(ctx context.Context, admin auth.Principal, userID string
 	if input.ReplacesID != nil {
 		return s.amendRequest(ctx, admin, userID, input)
 	}
-	request := api.CorrectionRequest{ID: input.ID, Changes: input.Changes, Reason: input.Reason}
-	return s.createOnce(ctx, admin, userID, request, func(tx *gorm.DB, row *model.Correction) error {
+	draft := model.Correction{ID: input.ID, UserID: userID, Reason: input.Reason, IsDirect: true}
+	return s.createOnce(ctx, admin, draft, input.Changes, func(tx *gorm.DB, row *model.Correction) error {
 		if err := record.LockTimeForAdmin(tx, admin, userID); err != nil {
 			return err
 		}
-		result, err := s.newEditor(admin, userID, &row.Reason).applyAudited(tx, request.Changes, api.AuditActionCorrectionApplied)
+		result, err := s.newEditor(admin, userID, &row.Reason).applyAudited(tx, input.Changes, api.AuditActionCorrectionApplied)
 		if err != nil {
 			return err
 		}
 		row.Status, row.Changes, row.WorkDate = api.CorrectionStatusApproved, result.summaries, result.workDate
-		row.IsDirect, row.DecidedBy, row.DecidedAt = true, &admin.UserID, &row.CreatedAt
+		row.DecidedBy, row.DecidedAt = &admin.UserID, &row.CreatedAt
 		return nil
 	})
 }
 
-// createOnce stores the correction that populateRow fills in, or returns the stored one if request is a retry.
-func (s *Service) createOnce(ctx context.Context, principal auth.Principal, userID string, request api.CorrectionRequest,
+// createOnce stores row after populateRow has filled it in, or returns the stored correction if this is a retry.
+func (s *Service) createOnce(ctx context.Context, principal auth.Principal, row model.Correction, changes []api.Change,
 	populateRow func(*gorm.DB, *model.Correction) error,
 ) (api.Correction, error) {
-	row := model.Correction{
-		ID: request.ID, OrgID: principal.OrgID, UserID: userID, Reason: strings.TrimSpace(request.Reason), CreatedAt: s.clock.Now(),
-	}
+	row.OrgID, row.Reason, row.CreatedAt = principal.OrgID, strings.TrimSpace(row.Reason), s.clock.Now()
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := ledger.LockUser(tx, userID); err != nil {
+		if err := ledger.LockUser(tx, row.UserID); err != nil {
 			return err
 		}
 		var stored model.Correction
-		err := tx.Where("id = ? AND user_id = ?", request.ID, userID).Take(&stored).Error
-		if err == nil && !hasChanges(stored, request.Changes) {
-			return newIDConflictError(request.ID)
+		err := tx.Where("id = ? AND user_id = ?", row.ID, row.UserID).Take(&stored).Error
+		if err == nil && (stored.IsDirect != row.IsDirect || !hasChanges(stored, changes)) {
+			return newIDConflictError(row.ID)
 		}
 		if !errors.Is(err, gorm.ErrRecordNotFound) {
 			return err
@@ -113,12 +112,12 @@ func (s *Service) createOnce(ctx context.Context, principal auth.Principal, user
 		return tx.Create(&row).Error
 	})
 	if database.IsUniqueViolation(err, "corrections_pkey") {
-		return api.Correction{}, newIDConflictError(request.ID)
+		return api.Correction{}, newIDConflictError(row.ID)
 	}
 	if err != nil {
 		return api.Correction{}, err
 	}
-	return s.Get(ctx, principal, request.ID)
+	return s.Get(ctx, principal, row.ID)
 }
 
 func (s *Service) newEditor(actor auth.Principal, userID string, note *string) editor {
