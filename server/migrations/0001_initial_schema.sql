@@ -232,6 +232,7 @@ CREATE TABLE corrections (
 );
 CREATE INDEX corrections_by_organisation ON corrections (org_id, created_at, id);
 CREATE INDEX corrections_by_status ON corrections (org_id, status, created_at, id);
+CREATE INDEX corrections_open_by_date ON corrections (org_id, work_date, user_id) WHERE status = 'open';
 CREATE INDEX corrections_by_user ON corrections (user_id, created_at, id);
 
 CREATE TABLE audit_entries (

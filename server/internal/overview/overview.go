@@ -60,7 +60,7 @@ func (s *Service) Get(ctx context.Context, principal auth.Principal) (api.Overvi
 		SiteID      string
 		AtWorkCount int
 	}
-	err = selectOpenShifts(db, principal.OrgID, s.clock.Now()).
+	err = selectOpenShifts(db.Table("shifts").Where("org_id = ?", principal.OrgID), s.clock.Now()).
 		Select("site_id, count(*) AS at_work_count").Group("site_id").Scan(&siteCounts).Error
 	countsBySite := map[string]int{}
 	for _, siteCount := range siteCounts {
@@ -74,12 +74,13 @@ func (s *Service) Get(ctx context.Context, principal auth.Principal) (api.Overvi
 	return result, err
 }
 
-// selectOpenShifts selects the shifts for which Shift.IsOpen(now) holds. A person has at most one.
-func selectOpenShifts(db *gorm.DB, orgID string, now time.Time) *gorm.DB {
-	earliestEntry := now.Add(-timesheet.OpenEntryLimit)
-	// The bound on work_date selects a range of the index shifts_unsettled. A local date can be a day behind UTC.
-	earliestDate := timesheet.GetLocalDate(earliestEntry.UTC()).AddDate(0, 0, -1)
-	return db.Table("shifts").
-		Where("shifts.org_id = ? AND work_date >= ?", orgID, earliestDate).
-		Where(ledger.OpenCondition, sql.Named("earliestOpenEntry", earliestEntry))
+// selectOpenShifts keeps the shifts for which Shift.IsOpen(now) holds. A person has at most one.
+func selectOpenShifts(shifts *gorm.DB, now time.Time) *gorm.DB {
+	return shifts.Where("work_date >= ?", getEarliestOpenDate(now)).
+		Where(ledger.OpenCondition, sql.Named("earliestOpenEntry", now.Add(-timesheet.OpenEntryLimit)))
+}
+
+// getEarliestOpenDate bounds the index range in which open shifts lie. A local date can be a day behind UTC.
+func getEarliestOpenDate(now time.Time) time.Time {
+	return timesheet.GetLocalDate(now.Add(-timesheet.OpenEntryLimit).UTC()).AddDate(0, 0, -1)
 }

@@ -37,14 +37,12 @@ func (s *Service) ListPresence(ctx context.Context, principal auth.Principal, pa
 		return api.PresencePage{}, err
 	}
 	db := s.db.WithContext(ctx)
-	openShifts := selectOpenShifts(db, principal.OrgID, s.clock.Now())
 	if params.SiteID != nil {
 		if err := site.CheckOwnership(db, principal.OrgID, *params.SiteID); err != nil {
 			return api.PresencePage{}, err
 		}
-		openShifts = openShifts.Where("shifts.site_id = ?", *params.SiteID)
 	}
-	query, err := joinUsers(db, openShifts)
+	query, err := joinUsers(db, principal.OrgID, params.SiteID, s.clock.Now())
 	if err != nil {
 		return api.PresencePage{}, err
 	}
@@ -64,16 +62,21 @@ func (s *Service) ListPresence(ctx context.Context, principal auth.Principal, pa
 
 // joinUsers chooses the join order, because the number of open shifts changes faster than PostgreSQL's statistics.
 // Few shifts are cheapest to read and sort. With many, reading users in name order soon fills a page.
-func joinUsers(db, openShifts *gorm.DB) (*gorm.DB, error) {
-	openShifts = openShifts.Session(&gorm.Session{})
+func joinUsers(db *gorm.DB, orgID string, siteID *string, now time.Time) (*gorm.DB, error) {
+	keepPresent := func(shifts *gorm.DB) *gorm.DB {
+		if siteID != nil {
+			shifts = shifts.Where("site_id = ?", *siteID)
+		}
+		return selectOpenShifts(shifts.Where("org_id = ?", orgID), now)
+	}
 	var shiftCount int64
-	if err := db.Table("(?) AS shifts", openShifts.Select("1").Limit(maxSortedShiftCount+1)).Count(&shiftCount).Error; err != nil {
-		return nil, err
+	err := db.Table("(?) AS shifts", keepPresent(db.Table("shifts")).Select("1").Limit(maxSortedShiftCount+1)).Count(&shiftCount).Error
+	if err != nil || shiftCount <= maxSortedShiftCount {
+		return db.Table("(?) AS shifts JOIN users ON users.id = shifts.user_id", keepPresent(db.Table("shifts"))), err
 	}
-	if shiftCount <= maxSortedShiftCount {
-		return db.Table("(?) AS shifts JOIN users ON users.id = shifts.user_id", openShifts), nil
-	}
-	return db.Table("users CROSS JOIN LATERAL (?) AS shifts", openShifts.Where("shifts.user_id = users.id").Limit(1)), nil
+	// OFFSET 0 leaves only the primary key to find a user's shifts by. Each lookup in shifts_unsettled would read the whole day.
+	ownShifts := db.Table("(SELECT * FROM shifts WHERE user_id = users.id AND work_date >= ? OFFSET 0) AS shifts", getEarliestOpenDate(now))
+	return db.Table("users CROSS JOIN LATERAL (?) AS shifts", keepPresent(ownShifts).Limit(1)), nil
 }
 
 func toPresence(row presenceRow) api.Presence {

@@ -19,7 +19,7 @@ const (
 	maxBytes = 72
 )
 
-// Pool limits concurrent hashing to one hasher for every two cores, so that a burst of sign-ins leaves processor time for scans.
+// Pool limits concurrent hashing to one hasher fewer than there are cores, so that a burst of sign-ins leaves a core to scans.
 type Pool struct {
 	semaphore *semaphore.Weighted
 	hasher    Hasher
@@ -32,7 +32,7 @@ type Hasher struct {
 
 // NewPool returns a pool that hashes at the given bcrypt cost.
 func NewPool(cost int) *Pool {
-	size := max(1, runtime.GOMAXPROCS(0)/2)
+	size := max(1, runtime.GOMAXPROCS(0)-1)
 	return &Pool{semaphore: semaphore.NewWeighted(int64(size)), hasher: Hasher{cost: cost}}
 }
 

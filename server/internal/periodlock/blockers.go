@@ -9,36 +9,47 @@ import (
 	"shiftmark/server/api"
 	"shiftmark/server/internal/apperror"
 	"shiftmark/server/internal/auth"
+	"shiftmark/server/internal/database"
 	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/timesheet"
 )
 
+const selectShiftBlockers = `
+	SELECT work_date, user_id,
+		CASE
+			WHEN entry_at IS NULL THEN 'missing_entry'
+			WHEN exit_at IS NOT NULL THEN 'pending_time'
+			WHEN ` + ledger.OpenCondition + ` THEN 'open_entry'
+			ELSE 'missing_exit'
+		END AS kind,
+		'' AS correction_id
+	FROM shifts
+	WHERE org_id = @orgID AND work_date BETWEEN @afterDate AND @through AND ` + ledger.UnsettledCondition
+
+const selectRequestBlockers = `
+	SELECT work_date, user_id, 'open_request' AS kind, id::text AS correction_id
+	FROM corrections
+	WHERE org_id = @orgID AND status = 'open' AND work_date BETWEEN @afterDate AND @through`
+
 // Shifts of one person and day that block for the same reason are one blocker.
+const keepPage = `
+	WHERE (work_date, user_id, kind, correction_id) > (@afterDate, @afterUserID, @afterKind, @afterCorrectionID)
+	GROUP BY work_date, user_id, kind, correction_id
+	ORDER BY work_date, user_id, kind, correction_id
+	LIMIT @limit`
+
+// Each source is cut to a page before the two are merged, so that neither is read to its end.
 const selectBlockers = `
 	SELECT blockers.*, users.full_name, users.employee_no
 	FROM (
-		SELECT * FROM (
-			SELECT DISTINCT work_date, user_id, '' AS correction_id,
-				CASE
-					WHEN entry_at IS NULL THEN 'missing_entry'
-					WHEN exit_at IS NOT NULL THEN 'pending_time'
-					WHEN ` + ledger.OpenCondition + ` THEN 'open_entry'
-					ELSE 'missing_exit'
-				END AS kind
-			FROM shifts
-			WHERE org_id = @orgID AND work_date BETWEEN @afterDate AND @through AND ` + ledger.UnsettledCondition + `
-			UNION ALL
-			SELECT work_date, user_id, id::text, 'open_request'
-			FROM corrections
-			WHERE org_id = @orgID AND status = 'open' AND work_date <= @through
-		) AS candidates
-		WHERE (work_date, user_id, kind, correction_id) > (@afterDate, @afterUserID, @afterKind, @afterCorrectionID)
-		ORDER BY work_date, user_id, kind, correction_id
-		LIMIT @limit
+		(SELECT * FROM (` + selectShiftBlockers + `) AS shifts ` + keepPage + `)
+		UNION ALL
+		(SELECT * FROM (` + selectRequestBlockers + `) AS requests ` + keepPage + `)
 	) AS blockers
 	JOIN users ON users.id = blockers.user_id
-	ORDER BY work_date, user_id, kind, correction_id`
+	ORDER BY work_date, user_id, kind, correction_id
+	LIMIT @limit`
 
 // blockerKey is a position in the list. Its zero value precedes every blocker.
 type blockerKey struct {
@@ -83,7 +94,7 @@ func findBlockers(db *gorm.DB, orgID string, params api.ListLockBlockersParams, 
 	}
 	limit := paging.GetLimit(params.Limit)
 	var rows []blockerRow
-	err = db.Raw(selectBlockers, map[string]any{
+	err = database.PlanForArguments(db).Raw(selectBlockers, map[string]any{
 		"orgID": orgID, "through": params.Through.Time, "earliestOpenEntry": now.Add(-timesheet.OpenEntryLimit), "limit": limit + 1,
 		"afterDate": after.WorkDate, "afterUserID": after.UserID, "afterKind": after.Kind, "afterCorrectionID": after.CorrectionID,
 	}).Scan(&rows).Error

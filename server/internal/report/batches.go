@@ -3,10 +3,12 @@ package report
 import (
 	"cmp"
 	"context"
+	"slices"
 
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
+	"shiftmark/server/internal/paging"
 	"shiftmark/server/internal/timesheet"
 	"shiftmark/server/internal/timezone"
 )
@@ -20,8 +22,7 @@ const selectShiftsOfPeople = `
 	SELECT person.position, work_date, coalesce(site_id, ''), is_pending, is_superseded,
 		coalesce(entry_at, '0001-01-01Z'), coalesce(entry_offset_sec, 0), coalesce(exit_at, '0001-01-01Z'), coalesce(exit_offset_sec, 0)
 	FROM unnest(?::text[]) WITH ORDINALITY AS person (id, position)
-	CROSS JOIN LATERAL (SELECT * FROM shifts WHERE user_id = person.id AND work_date BETWEEN ? AND ? OFFSET 0) AS shifts
-	ORDER BY person.position, work_date, started_at`
+	CROSS JOIN LATERAL (SELECT * FROM shifts WHERE user_id = person.id AND work_date BETWEEN ? AND ? OFFSET 0) AS shifts`
 
 // Timesheet is one person's days in the selection.
 type Timesheet struct {
@@ -29,16 +30,22 @@ type Timesheet struct {
 	Days   []timesheet.PayrollDay
 }
 
+// personShifts is one person's shifts from the lookback date on, in no particular order.
+type personShifts struct {
+	person Person
+	shifts []timesheet.Shift
+}
+
 // ForEachTimesheet calls visit, in name order, for everyone whom the timesheet list shows, or for the one named user.
 // The next batch is read meanwhile, so visit must not use the snapshot's DB.
 func (s *Snapshot) ForEachTimesheet(visit func(Timesheet) error) (err error) {
 	ctx, cancel := context.WithCancel(s.DB.Statement.Context)
 	var loader errgroup.Group
-	batches := make(chan []Timesheet)
+	batches := make(chan []personShifts)
 	loader.Go(func() error {
 		defer close(batches)
 		return s.forEachBatch(s.keepListedPeople, func(people []Person) error {
-			batch, err := s.loadTimesheets(people)
+			batch, err := s.loadShifts(people)
 			if err != nil {
 				return err
 			}
@@ -57,8 +64,8 @@ func (s *Snapshot) ForEachTimesheet(visit func(Timesheet) error) (err error) {
 	}()
 
 	for batch := range batches {
-		for _, sheet := range batch {
-			if err := visit(sheet); err != nil {
+		for _, loaded := range batch {
+			if err := visit(s.computeTimesheet(loaded)); err != nil {
 				return err
 			}
 		}
@@ -89,18 +96,17 @@ func (s *Snapshot) forEachBatch(filter func(*gorm.DB) *gorm.DB, visit func([]Per
 	}
 }
 
-// loadTimesheets also reads the shifts of other sites and of the days before the range, because overtime depends on them.
-func (s *Snapshot) loadTimesheets(people []Person) ([]Timesheet, error) {
+// loadShifts also reads the shifts of other sites and of the days before the range, because overtime depends on them.
+func (s *Snapshot) loadShifts(people []Person) ([]personShifts, error) {
 	rows, err := s.DB.Raw(selectShiftsOfPeople, CollectIDs(people), s.lookbackDate, s.Selection.To).Rows()
 	if err != nil {
 		return nil, err
 	}
 	defer rows.Close()
 
-	shiftsByPerson := make([][]timesheet.Shift, len(people))
-	for index := range shiftsByPerson {
-		shiftsByPerson[index] = make([]timesheet.Shift, 0, s.countLoadedDays())
-	}
+	batch := paging.MapRows(people, func(person Person) personShifts {
+		return personShifts{person: person, shifts: make([]timesheet.Shift, 0, s.countLoadedDays())}
+	})
 	var shift timesheet.Shift
 	var position, entryOffsetSec, exitOffsetSec int64
 	for rows.Next() {
@@ -111,14 +117,17 @@ func (s *Snapshot) loadTimesheets(people []Person) ([]Timesheet, error) {
 		}
 		shift.EntryAt = timezone.ApplyOffset(shift.EntryAt, int(entryOffsetSec))
 		shift.ExitAt = timezone.ApplyOffset(shift.ExitAt, int(exitOffsetSec))
-		shiftsByPerson[position-1] = append(shiftsByPerson[position-1], shift)
+		batch[position-1].shifts = append(batch[position-1].shifts, shift)
 	}
+	return batch, rows.Err()
+}
 
-	sheets := make([]Timesheet, len(people))
-	for index, person := range people {
-		sheets[index] = Timesheet{Person: person, Days: timesheet.ComputePayrollDays(shiftsByPerson[index], s.policy, s.Selection, s.now)}
-	}
-	return sheets, rows.Err()
+func (s *Snapshot) computeTimesheet(loaded personShifts) Timesheet {
+	// The shifts usually arrive in this order, which makes sorting here much cheaper than an ORDER BY.
+	slices.SortFunc(loaded.shifts, func(a, b timesheet.Shift) int {
+		return cmp.Or(a.WorkDate.Compare(b.WorkDate), a.GetStart().Compare(b.GetStart()))
+	})
+	return Timesheet{Person: loaded.person, Days: timesheet.ComputePayrollDays(loaded.shifts, s.policy, s.Selection, s.now)}
 }
 
 func (s *Snapshot) countLoadedDays() int {

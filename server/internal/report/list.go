@@ -47,8 +47,9 @@ func (s *Service) ListTimesheets(
 		rows, page.NextCursor = paging.Cut(rows, limit, func(row listRow) listKey {
 			return listKey{HasProblems: row.hasProblems, Person: row.person.getKey()}
 		})
-		sheets, err := snapshot.loadTimesheets(paging.MapRows(rows, func(row listRow) Person { return row.person }))
-		page.Items = paging.MapRows(sheets, func(sheet Timesheet) api.TimesheetRow {
+		batch, err := snapshot.loadShifts(paging.MapRows(rows, func(row listRow) Person { return row.person }))
+		page.Items = paging.MapRows(batch, func(loaded personShifts) api.TimesheetRow {
+			sheet := snapshot.computeTimesheet(loaded)
 			return api.TimesheetRow{Person: sheet.Person.ToReference(), Totals: timesheet.SumDays(sheet.Days...)}
 		})
 		return err

@@ -60,17 +60,18 @@ func (s *Snapshot) keepListedPeople(query *gorm.DB) *gorm.DB {
 }
 
 func (s *Snapshot) keepPeopleWithProblems(query *gorm.DB) *gorm.DB {
-	return query.Where("EXISTS (?)", s.selectProblemShifts())
+	// With IS TRUE, PostgreSQL hashes the ids and reads users in name order until the page is full, instead of sorting them all.
+	return query.Where("(users.id IN (?)) IS TRUE", s.selectProblemUserIDs())
 }
 
 func (s *Snapshot) keepPeopleWithoutProblems(query *gorm.DB) *gorm.DB {
-	return s.keepListedPeople(query).Where("NOT EXISTS (?)", s.selectProblemShifts())
+	return s.keepListedPeople(query).Where("users.id NOT IN (?)", s.selectProblemUserIDs())
 }
 
-// selectProblemShifts selects the shifts that make a day count in ProblemDayCount. A shift that is merely open does not.
-func (s *Snapshot) selectProblemShifts() *gorm.DB {
-	return s.selectShifts().Select("1").
-		Where("shifts.org_id = ? AND shifts.user_id = users.id", s.orgID).
+// selectProblemUserIDs selects the user of each shift that counts in ProblemDayCount. A shift that is merely open does not.
+func (s *Snapshot) selectProblemUserIDs() *gorm.DB {
+	return s.selectShifts().Select("user_id").
+		Where("shifts.org_id = ?", s.orgID).
 		Where(ledger.UnsettledCondition).
 		Where("(is_pending OR NOT "+ledger.OpenCondition+")", sql.Named("earliestOpenEntry", s.now.Add(-timesheet.OpenEntryLimit)))
 }

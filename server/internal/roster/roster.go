@@ -38,8 +38,9 @@ func (s *Service) ListUnregistered(ctx context.Context, principal auth.Principal
 	if err != nil {
 		return api.RosterPage{}, err
 	}
+	// With OFFSET 0, PostgreSQL reads entries in name order until the page is full, instead of joining both whole tables.
 	query := s.db.WithContext(ctx).Where("org_id = ?", principal.OrgID).
-		Where("NOT EXISTS (SELECT FROM users WHERE users.org_id = roster_entries.org_id AND users.email = roster_entries.email)")
+		Where("NOT EXISTS (SELECT FROM users WHERE users.org_id = roster_entries.org_id AND users.email = roster_entries.email OFFSET 0)")
 	if params.Search != nil {
 		query = query.Scopes(search.MatchPerson("roster_entries", *params.Search))
 	}

@@ -9,6 +9,8 @@ import (
 	"golang.org/x/text/cases"
 	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
+
+	"shiftmark/server/internal/database"
 )
 
 // baseLetters covers the lowercase letters that Unicode does not decompose into a base letter and a mark, and the
@@ -37,9 +39,14 @@ func MatchPerson(table, term string) func(*gorm.DB) *gorm.DB {
 		if strings.TrimSpace(term) == "" {
 			return query
 		}
-		// The expression is that of the index users_search. Only sort_name is stored folded, hence two patterns.
+		// The expression is that of the index users_search. Only sort_name is stored folded, hence the second pattern.
 		text := fmt.Sprintf("(%[1]s.sort_name || ' ' || coalesce(%[1]s.email, '') || ' ' || lower(%[1]s.employee_no))", table)
-		return query.Where("("+text+" LIKE ? OR "+text+" LIKE lower(?))", BuildPattern(Fold(term)), BuildPattern(term))
+		condition := query.Session(&gorm.Session{NewDB: true}).Where(text+" LIKE ?", BuildPattern(Fold(term)))
+		if Fold(term) != strings.ToLower(strings.TrimSpace(term)) {
+			condition = condition.Or(text+" LIKE lower(?)", BuildPattern(term))
+		}
+		// A rare term is found fastest in that index, and a common one by reading in name order.
+		return database.PlanForArguments(query).Where(condition)
 	}
 }
 
