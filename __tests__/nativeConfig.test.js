@@ -62,3 +62,14 @@ test('no Android backup carries the queue or the device key to another phone', (
 test('Info.plist keeps the motion text, without which the App Store rejects the build', () => {
   expect(infoPlist.NSMotionUsageDescription).toEqual(expect.any(String));
 });
+
+test('Info.plist allows plain HTTP only on the local network', () => {
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
+test('the Android manifest does not allow plain HTTP', () => {
+  expect(manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
+});
