@@ -9,6 +9,7 @@ const CHANGE_ROWS = {
   demote: { icon: 'shield-outline' },
   enable: { icon: 'checkmark-circle-outline' },
   disable: { icon: 'ban-outline', tone: 'error' },
+  completeDeletion: { icon: 'trash-outline', tone: 'error' },
 };
 
 // `onChange` receives the `change` of an AccountChangeSheet.
@@ -18,7 +19,7 @@ export function AccountGroup({ person, onChange }) {
   const isActive = person.status === 'active';
   const changes = isActive
     ? [person.role === 'admin' ? 'demote' : 'promote', 'disable']
-    : ['enable'];
+    : ['enable', 'completeDeletion'];
   return (
     <ListGroup title={t('people:person.account')}>
       {isActive && <IssueCodeRow kind="reset" person={person} />}

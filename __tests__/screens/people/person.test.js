@@ -91,6 +91,14 @@ test('explains why the last administrator cannot be demoted', async () => {
   expect(await screen.findByText(/needs at least one administrator/)).toBeOnTheScreen();
 });
 
+test('deletes a disabled account without a request', async () => {
+  await organisation.admin.api.patch(`/people/${ada.id}`, { status: 'disabled' });
+  await renderPerson();
+  await applyChange('Delete account');
+
+  expect(await screen.findByText(/This account was deleted/)).toBeOnTheScreen();
+});
+
 describe('a deletion request', () => {
   beforeEach(async () => {
     await ada.api.post('/me/deletion-request');
