@@ -69,7 +69,7 @@ test('a night from 30 November counts in November only', async () => {
   await employee.workShift(site, '2026-11-30T22:00:00Z', '2026-12-01T06:00:00Z');
 
   await showPeriod(workplace, '/history', { unit: 'month' });
-  await expectTextCount(/^No records yet/, 1);
+  await expectTextCount('No records this month', 1);
   await pressButton('Previous month');
   await expectTextCount('8 h 00 min', 1);
 
