@@ -31,7 +31,7 @@ export async function startPhone({
 }) {
   const storage = createStorage();
   const clock = createServerClock({ clock: phoneClock, storage });
-  let session;
+  let session = null;
   let queue;
 
   async function sendToInstance(config) {

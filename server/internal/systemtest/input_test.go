@@ -66,7 +66,8 @@ func formatWithShadowKeys(t testing.TB, tree any) string {
 	switch value := tree.(type) {
 	case object:
 		for key, child := range value {
-			members = append(members, fmt.Sprintf(`%q:[[null]],%[1]q:%s,%q:[[null]]`, key, formatWithShadowKeys(t, child), strings.ToUpper(key)))
+			childText := formatWithShadowKeys(t, child)
+			members = append(members, fmt.Sprintf(`%q:[[null]],%[1]q:%s,%q:[[null]]`, key, childText, strings.ToUpper(key)))
 		}
 		return "{" + strings.Join(members, ",") + "}"
 	case []any:
@@ -110,8 +111,8 @@ func TestInvalidValueIsRefusedByNameAndChangesNothing(t *testing.T) {
 				response := operation.sendRequest(client, replaceValue(t, input, target, value))
 
 				// The error for a wrong array may name its element.
-				actual := findRefusedField(response)
-				assert.Contains(t, []string{target.getName(), target.getName() + ".0"}, actual, describeCase(operation, target, value, response))
+				actual := strings.TrimSuffix(findRefusedField(response), ".0")
+				assert.Equal(t, strings.TrimSuffix(target.getName(), ".0"), actual, describeCase(operation, target, value, response))
 			}
 		}
 		assert.Equal(t, before, f.readSnapshot(snapshotQuery), operation.OperationID)

@@ -70,7 +70,8 @@ func listNestedFields(schema *openapi3.Schema, path []string) []field {
 	}
 	var fields []field
 	for _, key := range slices.Sorted(maps.Keys(children)) {
-		child := field{path: append(slices.Clone(path), key), schema: children[key].Value, isRequired: slices.Contains(schema.Required, key)}
+		child := field{path: append(slices.Clone(path), key), schema: children[key].Value}
+		child.isRequired = slices.Contains(schema.Required, key)
 		fields = append(append(fields, child), listNestedFields(child.schema, child.path)...)
 	}
 	return fields

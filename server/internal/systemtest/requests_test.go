@@ -4,7 +4,6 @@ import (
 	"encoding/base64"
 	"strings"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"shiftmark/server/api"
@@ -66,7 +65,7 @@ func (f *fixture) listFixedRequests() map[string]request {
 	acceptance := object{"decision": "accept"}
 	site := object{"name": "Depot", "lat": 52.520008, "lng": 13.404954, "radiusM": 100, "rotationSec": 30, "timeZone": "UTC"}
 	settings := object{"weekStart": "sunday", "maxShiftHours": 12, "weeklyOvertimeMinutes": 2400, "retentionMonths": 48}
-	voidRequest := object{"id": uuid.NewString(), "reason": "Stray scan", "changes": []object{{"kind": "void", "recordId": f.flaggedRecord.ID}}}
+	voidRequest := testkit.NewCorrectionRequest(api.Change{Kind: api.ChangeKindVoid, RecordID: &f.flaggedRecord.ID})
 
 	requests := map[string]request{
 		"setLanguage":                {body: object{"language": "de"}},
@@ -138,10 +137,7 @@ func newRequest(parameters string, body any) request {
 
 // buildCorrection returns a correction that adds a shift on date.
 func (f *fixture) buildCorrection(date string) api.CorrectionRequest {
-	return api.CorrectionRequest{ID: uuid.NewString(), Reason: "Phone left at home", Changes: []api.Change{
-		{Kind: api.ChangeKindAdd, SiteID: &f.Site.ID, Type: new(api.RecordTypeEntry), LocalTime: new(date + "T08:00")},
-		{Kind: api.ChangeKindAdd, SiteID: &f.Site.ID, Type: new(api.RecordTypeExit), LocalTime: new(date + "T16:00")},
-	}}
+	return testkit.NewCorrectionRequest(f.NewAddition(api.RecordTypeEntry, date+"T08:00"), f.NewAddition(api.RecordTypeExit, date+"T16:00"))
 }
 
 // issueCode bypasses the API, which issues no code to an inactive person.

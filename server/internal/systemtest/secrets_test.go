@@ -54,7 +54,8 @@ func prepareJourney(t *testing.T) *journey {
 		j.requests = append(j.requests, preparedRequest{operation: operations[operationID], client: client, input: input})
 
 		qrSecret := f.Organisation.QRSecret
-		j.secrets = append(j.secrets, client.Token, string(qrSecret), hex.EncodeToString(qrSecret), base64.StdEncoding.EncodeToString(qrSecret))
+		j.secrets = append(j.secrets, client.Token, string(qrSecret),
+			hex.EncodeToString(qrSecret), base64.StdEncoding.EncodeToString(qrSecret))
 		j.collectSecrets("", convertToTree(t, input.body))
 	}
 	return j
