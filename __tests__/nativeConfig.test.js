@@ -10,10 +10,14 @@ let infoPlist;
 let manifest;
 
 // Introspection runs every config plugin, and needs no native SDK.
-beforeAll(() => {
+function readExpoConfig(variables) {
   const args = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  const { modResults } = JSON.parse(execFileSync(process.execPath, args, { env }))._internal;
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables };
+  return JSON.parse(execFileSync(process.execPath, args, { env, stdio: 'pipe' }));
+}
+
+beforeAll(() => {
+  const { modResults } = readExpoConfig()._internal;
   ({ infoPlist } = modResults.ios);
   ({ manifest } = modResults.android.manifest);
 });
@@ -73,3 +77,12 @@ test('Info.plist allows plain HTTP only on the local network', () => {
 test('the Android manifest does not allow plain HTTP', () => {
   expect(manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
 });
+
+test.each(['', 'http://time.example.com'])(
+  'a release build refuses the API address "%s"',
+  (apiUrl) => {
+    expect(() => readExpoConfig({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
+      'needs an https:// address',
+    );
+  },
+);

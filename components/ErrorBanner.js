@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../hooks/announcement';
 import { useErrorAction, useErrorMessage } from '../hooks/errors';
 import { Banner } from './Banner';
 
@@ -10,9 +8,7 @@ export function ErrorBanner({ error, onRetry, style }) {
   const getErrorMessage = useErrorMessage();
   const message = error ? getErrorMessage(error) : null;
 
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

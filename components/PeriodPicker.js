@@ -3,19 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
 import { useFormat } from '../hooks/format';
-import { useSession, useToday } from '../hooks/runtime';
-import { getPeriodRange, shiftPeriod } from '../utils/period';
+import { usePeriodRange } from '../hooks/period';
+import { useToday } from '../hooks/runtime';
+import { shiftPeriod } from '../utils/period';
 import { IconButton } from './IconButton';
 import { SegmentedControl } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Returns the `{ from, to }` dates of `period`; a null `anchorDate` stands for today. */
-export function usePeriodRange({ unit, anchorDate }) {
-  const today = useToday();
-  const weekStart = useSession((session) => session.me?.settings.weekStart);
-  return getPeriodRange({ unit, anchorDate: anchorDate ?? today }, weekStart);
-}
 
 /** Steps through weeks or months, up to the current one. Pressing the label returns to it. */
 export function PeriodStepper({ period, onChange }) {

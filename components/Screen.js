@@ -2,13 +2,13 @@ import { use } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../constants/layout';
+import { COLUMN_STYLE, SPACING } from '../constants/layout';
 import { BottomInsetContext, WorkspaceContext } from '../contexts/ScreenContext';
 import { useTheme } from '../hooks/theme';
 import { InputScrollView } from './InputScrollView';
 import { ScreenFooter } from './ScreenFooter';
 import { BackHeader, TabHeader } from './ScreenHeader';
-import { columnStyle, useScrollProps } from './useScrollProps';
+import { useScrollProps } from './useScrollProps';
 
 function ScrollingBody({ onRefresh, contentStyle, children }) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps({ onRefresh });
@@ -78,5 +78,5 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: SPACING.md },
-  toolbar: { ...columnStyle, gap: SPACING.sm, paddingVertical: SPACING.xs },
+  toolbar: { ...COLUMN_STYLE, gap: SPACING.sm, paddingVertical: SPACING.xs },
 });

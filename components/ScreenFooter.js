@@ -2,9 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { use, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACING } from '../constants/layout';
+import { COLUMN_STYLE, SIZE, SPACING } from '../constants/layout';
 import { FeedbackContext } from '../contexts/FeedbackProvider';
-import { columnStyle } from './useScrollProps';
 
 /** Pins `children` below a screen's content, and keeps the snackbar from covering them. */
 export function ScreenFooter({ isTab, bottomInset, children }) {
@@ -27,5 +26,5 @@ export function ScreenFooter({ isTab, bottomInset, children }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { ...columnStyle, gap: SPACING.sm, paddingTop: SPACING.sm },
+  footer: { ...COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.sm },
 });

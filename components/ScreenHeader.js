@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACING } from '../constants/layout';
+import { COLUMN_STYLE, SIZE, SPACING } from '../constants/layout';
 import { useGoBack } from '../hooks/navigation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { columnStyle } from './useScrollProps';
 import { WorkspaceSwitch } from './WorkspaceSwitch';
 
 export function TabHeader({ title, eyebrow, action }) {
@@ -60,7 +59,7 @@ export function BackHeader({ title, action, onBack }) {
 const styles = StyleSheet.create({
   // When both do not fit one line, the actions move above the title instead of truncating it.
   tabHeader: {
-    ...columnStyle,
+    ...COLUMN_STYLE,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
@@ -71,7 +70,7 @@ const styles = StyleSheet.create({
   tabTitles: { flexShrink: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
   tabActions: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   backHeader: {
-    ...columnStyle,
+    ...COLUMN_STYLE,
     minHeight: SIZE.row,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Input } from './form/Input';
 import { IconButton } from './IconButton';
 
+// The `maxLength` of the API's `search` parameter.
+const MAXIMUM_SEARCH_LENGTH = 100;
+
 export function SearchField({ value, onChangeText, placeholder, ...props }) {
   const { t } = useTranslation();
   return (
@@ -16,6 +19,7 @@ export function SearchField({ value, onChangeText, placeholder, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxLength={MAXIMUM_SEARCH_LENGTH}
       trailing={
         value !== '' && (
           <IconButton

@@ -16,13 +16,13 @@ import { ListGroup } from './ListGroup';
 const PULSE_DURATION_MS = 900;
 const TITLE_WIDTHS = ['55%', '40%', '62%', '48%'];
 
-export function SkeletonBlock({ width = '100%', height = 12, radius = RADIUS.badge }) {
+function SkeletonBlock({ width = '100%', height = 12, radius = RADIUS.badge }) {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }
 
 /** Pulses its SkeletonBlock children, and is announced as "Loading". */
-export function Skeleton({ children, style }) {
+function Skeleton({ children, style }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -1,17 +1,9 @@
 import { use, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
-import { SIZE, SPACING } from '../constants/layout';
+import { COLUMN_STYLE, SPACING } from '../constants/layout';
 import { BottomInsetContext } from '../contexts/ScreenContext';
 import { useTheme } from '../hooks/theme';
-
-/** Centres a screen's header, body and footer in one column. */
-export const columnStyle = {
-  width: '100%',
-  maxWidth: SIZE.contentMaxWidth,
-  alignSelf: 'center',
-  paddingHorizontal: SPACING.lg,
-};
 
 /**
  * Returns the props of a scroll view or list inside a Screen. The spinner follows the promise of
@@ -48,5 +40,5 @@ export function useScrollProps({ onRefresh } = {}) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...columnStyle, flexGrow: 1, paddingTop: SPACING.xs },
+  content: { ...COLUMN_STYLE, flexGrow: 1, paddingTop: SPACING.xs },
 });

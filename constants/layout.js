@@ -13,3 +13,11 @@ export const SIZE = {
   // Keeps lines readable, and a row's value near its label, on a tablet.
   contentMaxWidth: 680,
 };
+
+/** Centres a screen's header, body and footer in one column. */
+export const COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: SIZE.contentMaxWidth,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.lg,
+};

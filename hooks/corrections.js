@@ -1,11 +1,13 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { toDraft } from '../utils/correctionDraft';
 import { listCorrectionOptions } from '../utils/correctionOptions';
 import { toDaySummary } from '../utils/daySummary';
 import { addDaysToDate } from '../utils/period';
 import { buildRecordDays } from '../utils/recordDays';
+import { useApiQuery, useApiRequest, useDestructiveRequest } from './api';
 import { usePagedQuery } from './pagedQuery';
 import { useRuntime } from './runtime';
 
@@ -33,30 +35,35 @@ export function useOpenRequests(userId) {
 }
 
 export function useCorrection(id) {
-  const { api } = useRuntime();
-  return useQuery({
+  return useApiQuery({
     queryKey: ['corrections', id],
-    queryFn: ({ signal }) => api.call('getCorrection', { params: { id }, signal }),
+    operation: 'getCorrection',
+    params: { id },
   });
 }
 
 export function useCorrectionPreview({ userId, changes, isEnabled = true }) {
-  const { api } = useRuntime();
-  return useQuery({
+  return useApiQuery({
     queryKey: ['corrections', 'preview', userId, changes],
-    queryFn: ({ signal }) =>
-      api.call('previewCorrection', { query: { userId }, body: { changes }, signal }),
+    operation: 'previewCorrection',
+    query: { userId },
+    body: { changes },
     enabled: isEnabled,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }
 
-export function useWithdrawCorrection(id, options) {
-  const { api } = useRuntime();
-  return useMutation({
-    mutationFn: () => api.call('withdrawCorrection', { params: { id } }),
-    ...options,
+export function useWithdrawCorrection(id) {
+  const { t } = useTranslation();
+  return useDestructiveRequest({
+    operation: 'withdrawCorrection',
+    params: { id },
+    confirmation: {
+      title: t('corrections:withdraw.title'),
+      message: t('corrections:withdraw.message'),
+      confirmLabel: t('corrections:withdraw.confirm'),
+    },
   });
 }
 
@@ -128,4 +135,8 @@ export function useSaveCorrection({ person, request }) {
       body: { ...body, replacesId: request?.id },
     });
   };
+}
+
+export function useDecideCorrection(id) {
+  return useApiRequest('decideCorrection', { id });
 }

@@ -1,21 +1,19 @@
 import { useRouter } from 'expo-router';
 
-import { getPeriodRange, isDateInRange } from '../utils/period';
-import { useRuntime, useSession, useToday } from './runtime';
+import { CURRENT_WEEK } from '../stores/filters';
+import { isDateInRange } from '../utils/period';
+import { usePeriodRange } from './period';
+import { useRuntime } from './runtime';
 
 /** Returns `openHistory(date)`, which shows the week of `date`, by default the current one. */
 export function useOpenHistory() {
   const router = useRouter();
   const { filters } = useRuntime();
-  const today = useToday();
-  const weekStart = useSession((session) => session.me?.settings.weekStart);
+  const currentRange = usePeriodRange(CURRENT_WEEK);
 
-  return (date = today) => {
-    const isCurrent = isDateInRange(
-      date,
-      getPeriodRange({ unit: 'week', anchorDate: today }, weekStart),
-    );
-    filters.setPeriod('history', { unit: 'week', anchorDate: isCurrent ? null : date });
+  return (date) => {
+    const isCurrent = !date || isDateInRange(date, currentRange);
+    filters.setPeriod('history', isCurrent ? CURRENT_WEEK : { unit: 'week', anchorDate: date });
     router.navigate('/history');
   };
 }

@@ -1,16 +1,27 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from './runtime';
+import { useApiQuery, useApiRequest, useDestructiveRequest } from './api';
 
 export function useOrganisation() {
-  const { api } = useRuntime();
-  return useQuery({
+  return useApiQuery({
     queryKey: ['organisation'],
-    queryFn: ({ signal }) => api.call('getOrganisation', { signal }),
+    operation: 'getOrganisation',
   });
 }
 
-export function useReplaceOrganisationCode(options) {
-  const { api } = useRuntime();
-  return useMutation({ mutationFn: () => api.call('replaceOrganisationCode'), ...options });
+export function useReplaceOrganisationCode() {
+  const { t } = useTranslation();
+  return useDestructiveRequest({
+    operation: 'replaceOrganisationCode',
+    confirmation: {
+      title: t('organisation:code.replaceTitle'),
+      message: t('organisation:code.replaceMessage'),
+      confirmLabel: t('organisation:code.replaceConfirm'),
+    },
+    successMessage: t('organisation:code.replaced'),
+  });
+}
+
+export function useUpdateOrganisation() {
+  return useApiRequest('updateOrganisation');
 }

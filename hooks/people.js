@@ -1,5 +1,6 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 
+import { useApiQuery, useApiRequest } from './api';
 import { usePagedQuery } from './pagedQuery';
 import { useRuntime } from './runtime';
 
@@ -13,10 +14,10 @@ export function usePeople({ search, filter }) {
 }
 
 export function usePerson(id) {
-  const { api } = useRuntime();
-  return useQuery({
+  return useApiQuery({
     queryKey: ['people', 'detail', id],
-    queryFn: ({ signal }) => api.call('getPerson', { params: { id }, signal }),
+    operation: 'getPerson',
+    params: { id },
   });
 }
 
@@ -24,4 +25,12 @@ export function usePerson(id) {
 export function useIssueCode(operation, options) {
   const { api } = useRuntime();
   return useMutation({ mutationFn: (id) => api.call(operation, { params: { id } }), ...options });
+}
+
+export function useUpdatePerson(id) {
+  return useApiRequest('updatePerson', { id });
+}
+
+export function useDecideDeletion(id) {
+  return useApiRequest('decideDeletion', { id });
 }

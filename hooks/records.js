@@ -12,6 +12,7 @@ import {
   mergeRecords,
 } from '../utils/recordDays';
 import { getScanTime, PAIRING_WINDOW_MS } from '../utils/timesheet';
+import { useApiQuery } from './api';
 import { useClockValue, useRuntime, useSession, useToday } from './runtime';
 
 function useCachedRecords() {
@@ -109,4 +110,22 @@ export function useLocalRecord(id) {
     const record = [...serverRecords, ...localRecords].find((candidate) => candidate.id === id);
     return record && { ...record, workDate: getWorkDate(record) };
   }, [serverRecords, localRecords, id]);
+}
+
+/** Any record that the user may read. Their own shows from the phone at once, sent or not. */
+export function useRecord(id) {
+  const localRecord = useLocalRecord(id);
+  const isOnServer = !localRecord?.isLocalOnly;
+  const { data, error, refetch } = useApiQuery({
+    queryKey: ['records', id],
+    operation: 'getRecord',
+    params: { id },
+    enabled: isOnServer,
+  });
+  return {
+    data: data ? { ...data, localState: 'sent' } : localRecord,
+    error,
+    refetch: isOnServer ? refetch : undefined,
+    isOnServer,
+  };
 }

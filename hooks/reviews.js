@@ -1,35 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApiRequest } from './api';
 import { isTemporaryError } from './corrections';
 import { useConfirmation, useErrorSnackbar, useSnackbar } from './feedback';
 import { useApiForm } from './form';
 import { useFormat } from './format';
 import { usePagedQuery } from './pagedQuery';
-import { useLocalRecord } from './records';
 import { useRuntime } from './runtime';
 
 export function useReviews() {
   return usePagedQuery({ queryKey: ['reviews'], operation: 'listReviews' });
-}
-
-/** Any record that the user may read. Their own shows from the phone at once, sent or not. */
-export function useRecord(id) {
-  const { api } = useRuntime();
-  const localRecord = useLocalRecord(id);
-  const isOnServer = !localRecord?.isLocalOnly;
-  const { data, error, refetch } = useQuery({
-    queryKey: ['records', id],
-    queryFn: ({ signal }) => api.call('getRecord', { params: { id }, signal }),
-    enabled: isOnServer,
-  });
-  return {
-    data: data ? { ...data, localState: 'sent' } : localRecord,
-    error,
-    refetch: isOnServer ? refetch : undefined,
-    isOnServer,
-  };
 }
 
 /**
@@ -116,4 +97,8 @@ export function useAcceptanceCheck(record) {
   }
 
   return { confirmAcceptance, isChecking };
+}
+
+export function useReviewRecord(id) {
+  return useApiRequest('reviewRecord', { id });
 }

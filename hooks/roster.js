@@ -1,7 +1,9 @@
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../services/apiError';
 import { MINUTE_MS } from '../utils/duration';
+import { useDestructiveRequest } from './api';
 import { usePagedQuery } from './pagedQuery';
 import { useRuntime } from './runtime';
 
@@ -18,11 +20,17 @@ export function useUnregisteredPeople({ search }) {
   });
 }
 
-export function useDeleteRosterEntry(options) {
-  const { api } = useRuntime();
-  return useMutation({
-    mutationFn: (id) => api.call('deleteRosterEntry', { params: { id } }),
-    ...options,
+export function useDeleteRosterEntry({ id, fullName: name }) {
+  const { t } = useTranslation();
+  return useDestructiveRequest({
+    operation: 'deleteRosterEntry',
+    params: { id },
+    confirmation: {
+      title: t('people:unregistered.removeTitle', { name }),
+      message: t('people:unregistered.removeMessage'),
+      confirmLabel: t('people:unregistered.removeConfirm'),
+    },
+    successMessage: t('people:unregistered.removed', { name }),
   });
 }
 

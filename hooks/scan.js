@@ -1,7 +1,6 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createScanFlow } from '../services/scan/scanFlow';
@@ -66,13 +65,6 @@ export function useScanFlow() {
   useVibration(state.feedback);
 
   return { flow, state };
-}
-
-/** Has the screen reader speak `text` each time it changes. */
-export function useAnnouncement(text) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
 }
 
 /** Returns a function that replaces Scan with the correction form, so that Back leads to Home. */

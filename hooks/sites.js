@@ -1,6 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { MINUTE_MS } from '../utils/duration';
+import { useApiQuery, useApiRequest, useDestructiveRequest } from './api';
 import { usePagedQuery } from './pagedQuery';
 import { useRuntime } from './runtime';
 
@@ -9,18 +11,24 @@ export function useSiteList() {
 }
 
 export function useSite(id) {
-  const { api } = useRuntime();
-  return useQuery({
+  return useApiQuery({
     queryKey: ['sites', 'detail', id],
-    queryFn: ({ signal }) => api.call('getSite', { params: { id }, signal }),
+    operation: 'getSite',
+    params: { id },
   });
 }
 
-export function useDeleteSite(options) {
-  const { api } = useRuntime();
-  return useMutation({
-    mutationFn: (id) => api.call('deleteSite', { params: { id } }),
-    ...options,
+export function useDeleteSite({ id, name }) {
+  const { t } = useTranslation();
+  return useDestructiveRequest({
+    operation: 'deleteSite',
+    params: { id },
+    confirmation: {
+      title: t('sites:delete.title', { name }),
+      message: t('sites:delete.message'),
+      confirmLabel: t('sites:delete.confirm'),
+    },
+    successMessage: t('sites:delete.done'),
   });
 }
 
@@ -34,10 +42,24 @@ export function useDisplays(siteId) {
   });
 }
 
-export function useRevokeDisplay(options) {
-  const { api } = useRuntime();
-  return useMutation({
-    mutationFn: (id) => api.call('revokeDisplay', { params: { id } }),
-    ...options,
+export function useRevokeDisplay({ id, name }) {
+  const { t } = useTranslation();
+  return useDestructiveRequest({
+    operation: 'revokeDisplay',
+    params: { id },
+    confirmation: {
+      title: t('sites:revoke.title', { name }),
+      message: t('sites:revoke.message'),
+      confirmLabel: t('sites:revoke.confirm'),
+    },
+    successMessage: t('sites:revoke.done'),
   });
+}
+
+export function useCreateSite() {
+  return useApiRequest('createSite');
+}
+
+export function useUpdateSite(id) {
+  return useApiRequest('updateSite', { id });
 }

@@ -1,15 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { toDaySummary } from '../utils/daySummary';
+import { useApiQuery } from './api';
 import { useRecords } from './records';
-import { useRuntime, useSession } from './runtime';
+import { useSession } from './runtime';
 
 export function useTimesheet(userId, { from, to, siteId }) {
-  const { api } = useRuntime();
   const query = { from, to, siteId };
-  return useQuery({
+  return useApiQuery({
     queryKey: ['timesheets', userId, query],
-    queryFn: ({ signal }) => api.call('getTimesheet', { params: { id: userId }, query, signal }),
+    operation: 'getTimesheet',
+    params: { id: userId },
+    query,
     enabled: Boolean(userId),
   });
 }

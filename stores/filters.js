@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 // A null anchorDate follows today, so an app that is resumed next week shows that week.
-const CURRENT_WEEK = { unit: 'week', anchorDate: null };
+export const CURRENT_WEEK = { unit: 'week', anchorDate: null };
 
 /** The period that each of History and Hours shows. */
 export function createFilters() {

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, ErrorBanner, TextField } from '..';
+import { useDecideCorrection } from '../../hooks/corrections';
 import { useDecisionForm } from '../../hooks/reviews';
-import { useRuntime } from '../../hooks/runtime';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 
 /** An administrator's answer to an open request. Declining needs a note for the employee. */
 export function DecisionControls({ correction, canApprove }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const decideCorrection = useDecideCorrection(correction.id);
   const form = useDecisionForm({
-    onSubmit: (body) => api.call('decideCorrection', { params: { id: correction.id }, body }),
+    onSubmit: decideCorrection,
     successMessages: {
       accept: t('corrections:detail.approved'),
       reject: t('corrections:detail.declined'),

@@ -2,28 +2,12 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow, ListGroup, ListRow } from '..';
-import { useConfirmation, useErrorSnackbar, useSnackbar } from '../../hooks/feedback';
 import { useReplaceOrganisationCode } from '../../hooks/organisation';
 
 export function OrganisationCodeGroup({ code }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const requestConfirmation = useConfirmation();
-  const showSnackbar = useSnackbar();
-  const replacement = useReplaceOrganisationCode({
-    onSuccess: () => showSnackbar(t('organisation:code.replaced')),
-    onError: useErrorSnackbar(),
-  });
-
-  async function replaceCode() {
-    const isConfirmed = await requestConfirmation({
-      title: t('organisation:code.replaceTitle'),
-      message: t('organisation:code.replaceMessage'),
-      confirmLabel: t('organisation:code.replaceConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) replacement.mutate();
-  }
+  const replacement = useReplaceOrganisationCode();
 
   return (
     <ListGroup>
@@ -38,7 +22,7 @@ export function OrganisationCodeGroup({ code }) {
         icon="refresh-outline"
         title={t('organisation:code.replace')}
         isLoading={replacement.isPending}
-        onPress={replaceCode}
+        onPress={() => replacement.confirmAndSend()}
       />
     </ListGroup>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text, TextField } from '..';
+import { FormSheet, Text, TextField } from '..';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
-import { useRuntime, useSession } from '../../hooks/runtime';
+import { useUpdatePerson, useDecideDeletion } from '../../hooks/people';
+import { useSession } from '../../hooks/runtime';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
-import { PersonFormSheet } from './PersonFormSheet';
 
 const ACCOUNT_CHANGES = {
   promote: { operation: 'updatePerson', body: { role: 'admin' } },
@@ -23,18 +23,17 @@ const ACCOUNT_CHANGES = {
 /** Explains `change`, a key of `ACCOUNT_CHANGES`, and applies it with a note for the audit log. */
 export function AccountChangeSheet({ change, person, onClose }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const requests = {
+    updatePerson: useUpdatePerson(person.id),
+    decideDeletion: useDecideDeletion(person.id),
+  };
   const showSnackbar = useSnackbar();
   const retentionMonths = useSession((session) => session.me?.settings.retentionMonths);
   const { operation, body, variant } = ACCOUNT_CHANGES[change];
   const name = person.fullName;
   const form = useApiForm({
     defaultValues: { note: '' },
-    onSubmit: ({ note }) =>
-      api.call(operation, {
-        params: { id: person.id },
-        body: { ...body, note: note.trim() || undefined },
-      }),
+    onSubmit: ({ note }) => requests[operation]({ ...body, note: note.trim() || undefined }),
     onSuccess() {
       onClose();
       showSnackbar(t(`people:change.done.${change}`, { name }));
@@ -42,7 +41,7 @@ export function AccountChangeSheet({ change, person, onClose }) {
   });
 
   return (
-    <PersonFormSheet
+    <FormSheet
       form={form}
       title={t(`people:change.title.${change}`)}
       submitProps={{ title: t(`people:change.action.${change}`), variant }}
@@ -59,6 +58,6 @@ export function AccountChangeSheet({ change, person, onClose }) {
         limits={FIELD_LIMITS.PersonUpdate.note}
         multiline
       />
-    </PersonFormSheet>
+    </FormSheet>
   );
 }

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '..';
+import { FormSheet, TextField } from '..';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
-import { useRuntime } from '../../hooks/runtime';
+import { useUpdatePerson } from '../../hooks/people';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
-import { PersonFormSheet } from './PersonFormSheet';
 
 const LIMITS = FIELD_LIMITS.PersonUpdate;
 
 export function EditPersonSheet({ person: { id, fullName, employeeNo }, onClose }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const updatePerson = useUpdatePerson(id);
   const showSnackbar = useSnackbar();
   const form = useApiForm({
     defaultValues: { fullName, employeeNo },
-    onSubmit: (body) => api.call('updatePerson', { params: { id }, body }),
+    onSubmit: updatePerson,
     onSuccess() {
       onClose();
       showSnackbar(t('people:edit.saved'));
@@ -23,7 +22,7 @@ export function EditPersonSheet({ person: { id, fullName, employeeNo }, onClose 
   });
 
   return (
-    <PersonFormSheet
+    <FormSheet
       form={form}
       title={t('people:edit.title')}
       submitProps={{ title: t('common:action.save') }}
@@ -46,6 +45,6 @@ export function EditPersonSheet({ person: { id, fullName, employeeNo }, onClose 
         autoCorrect={false}
         isLast
       />
-    </PersonFormSheet>
+    </FormSheet>
   );
 }

@@ -2,28 +2,13 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState, IconButton, ListRow, PagedList, Text } from '..';
-import { useConfirmation, useErrorSnackbar, useSnackbar } from '../../hooks/feedback';
 import { useDeleteRosterEntry, useUnregisteredPeople } from '../../hooks/roster';
 import { NoSearchResults } from './NoSearchResults';
 
-function RosterEntryRow({ entry: { id, fullName: name, email, employeeNo } }) {
+function RosterEntryRow({ entry }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const showSnackbar = useSnackbar();
-  const deletion = useDeleteRosterEntry({
-    onSuccess: () => showSnackbar(t('people:unregistered.removed', { name })),
-    onError: useErrorSnackbar(),
-  });
-
-  async function removeEntry() {
-    const isConfirmed = await requestConfirmation({
-      title: t('people:unregistered.removeTitle', { name }),
-      message: t('people:unregistered.removeMessage'),
-      confirmLabel: t('people:unregistered.removeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(id);
-  }
+  const deletion = useDeleteRosterEntry(entry);
+  const { fullName: name, email, employeeNo } = entry;
 
   return (
     <ListRow
@@ -35,7 +20,7 @@ function RosterEntryRow({ entry: { id, fullName: name, email, employeeNo } }) {
           tone="secondary"
           label={t('people:unregistered.removeLabel', { name })}
           isDisabled={deletion.isPending}
-          onPress={removeEntry}
+          onPress={() => deletion.confirmAndSend()}
         />
       }
     >

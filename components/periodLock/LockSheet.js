@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text, TextField } from '..';
+import { FormSheet, Text, TextField } from '..';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
 import { useRuntime } from '../../hooks/runtime';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
-import { PersonFormSheet } from '../people/PersonFormSheet';
 
 export function LockSheet({ through, onClose }) {
   const { t } = useTranslation();
@@ -34,7 +33,7 @@ export function LockSheet({ through, onClose }) {
   });
 
   return (
-    <PersonFormSheet
+    <FormSheet
       form={form}
       title={t('timesheets:lock.confirmTitle', { date: formatDate(through) })}
       submitProps={{ title: t('timesheets:lock.confirm') }}
@@ -51,6 +50,6 @@ export function LockSheet({ through, onClose }) {
         limits={FIELD_LIMITS.LockRequest.note}
         multiline
       />
-    </PersonFormSheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeField, Text, TextField } from '..';
+import { DateTimeField, FormSheet, Text, TextField } from '..';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
 import { useRuntime } from '../../hooks/runtime';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
-import { PersonFormSheet } from '../people/PersonFormSheet';
 
 export function ReopenSheet({ initialDate, lockedThrough, onClose }) {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ export function ReopenSheet({ initialDate, lockedThrough, onClose }) {
       : undefined;
 
   return (
-    <PersonFormSheet
+    <FormSheet
       form={form}
       title={t('timesheets:reopen.title')}
       submitProps={{ title: t('timesheets:reopen.confirm') }}
@@ -51,6 +50,6 @@ export function ReopenSheet({ initialDate, lockedThrough, onClose }) {
         limits={FIELD_LIMITS.ReopenRequest.note}
         multiline
       />
-    </PersonFormSheet>
+    </FormSheet>
   );
 }

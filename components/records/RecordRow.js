@@ -39,7 +39,7 @@ export function RecordRow({ record, shift, isGroupedByWorkDate = true, onPress }
     <ListRow
       leading={<RecordTypeIcon type={record.type} isCounted={isCountedRecord(record)} />}
       title={t(`records:type.${record.type}`)}
-      subtitle={joinDetails(...details.filter(Boolean))}
+      subtitle={joinDetails(...details)}
       badge={!isNarrow && badge}
       value={formatTime(record.scannedAt)}
       isValueStrong={isCountedRecord(record)}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, ErrorBanner, TextField } from '..';
 import { useConfirmation } from '../../hooks/feedback';
-import { useAcceptanceCheck, useDecisionForm } from '../../hooks/reviews';
-import { useRuntime } from '../../hooks/runtime';
+import { useAcceptanceCheck, useDecisionForm, useReviewRecord } from '../../hooks/reviews';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 import { canAcceptRecord, canRejectRecord, isRejectedByReview } from '../../utils/recordEvidence';
 
@@ -12,15 +11,11 @@ import { canAcceptRecord, canRejectRecord, isRejectedByReview } from '../../util
 export function ReviewControls({ record }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { api } = useRuntime();
+  const reviewRecord = useReviewRecord(record.id);
   const requestConfirmation = useConfirmation();
   const { confirmAcceptance, isChecking } = useAcceptanceCheck(record);
   const form = useDecisionForm({
-    onSubmit: (answer) =>
-      api.call('reviewRecord', {
-        params: { id: record.id },
-        body: { ...answer, isOverruling: isRejectedByReview(record) },
-      }),
+    onSubmit: (answer) => reviewRecord({ ...answer, isOverruling: isRejectedByReview(record) }),
     successMessages: { accept: t('flagged:accepted'), reject: t('flagged:rejected') },
   });
 

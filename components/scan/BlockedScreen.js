@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Card, EmptyState, FeatureRow, Screen } from '..';
 import { SPACING } from '../../constants/layout';
-import { useAnnouncement } from '../../hooks/scan';
+import { useAnnouncement } from '../../hooks/announcement';
 import { ActionButtons } from './ActionButtons';
 import { useFailureView } from './useFailureView';
 

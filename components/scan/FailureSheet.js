@@ -1,5 +1,5 @@
 import { EmptyState, Sheet } from '..';
-import { useAnnouncement } from '../../hooks/scan';
+import { useAnnouncement } from '../../hooks/announcement';
 import { ActionButtons } from './ActionButtons';
 import { useFailureView } from './useFailureView';
 

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, DetailRow, IconTile, ListGroup, Sheet, Text } from '..';
 import { SPACING } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useFormat } from '../../hooks/format';
 import { useCachedDays, useIsDayLoaded } from '../../hooks/records';
-import { useAnnouncement, useOpenCorrection, useResultTimeout } from '../../hooks/scan';
+import { useOpenCorrection, useResultTimeout } from '../../hooks/scan';
 import { findShift } from '../../utils/recordDays';
 import { getSyncStatus } from '../../utils/recordStatus';
 import { getLocalDate } from '../../utils/timestamp';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '..';
 import { RADIUS, SPACING } from '../../constants/layout';
-import { useAnnouncement } from '../../hooks/scan';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useTheme } from '../../hooks/theme';
 import { overlayStyle } from './overlayStyle';
 

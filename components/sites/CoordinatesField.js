@@ -2,12 +2,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, TextField } from '..';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useCurrentPosition } from '../../hooks/currentPosition';
 import { useFormat } from '../../hooks/format';
 import { useRuntime } from '../../hooks/runtime';
+import { SETTLED_ACCURACY_M } from '../../services/scan/positionTracker';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
-
-const PRECISE_ACCURACY_M = 50;
 
 function LocationProblemBanner({ problem }) {
   const { t } = useTranslation();
@@ -17,10 +17,12 @@ function LocationProblemBanner({ problem }) {
     denied: systemSettings.openAppSettings,
     approximate: systemSettings.openAppSettings,
   }[problem];
+  const message = t(`sites:locationProblem.${problem}`);
+  useAnnouncement(message);
   return (
     <Banner
       tone="warning"
-      message={t(`sites:locationProblem.${problem}`)}
+      message={message}
       actionLabel={openSettings && t('common:action.openSettings')}
       onPress={openSettings && (() => openSettings())}
     />
@@ -31,11 +33,12 @@ function AccuracyBanner({ accuracyM }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const distance = formatDistance(accuracyM);
-  return accuracyM <= PRECISE_ACCURACY_M ? (
-    <Banner tone="success" message={t('sites:form.preciseFix', { distance })} />
-  ) : (
-    <Banner tone="warning" message={t('sites:form.impreciseFix', { distance })} />
-  );
+  const isPrecise = accuracyM <= SETTLED_ACCURACY_M;
+  const message = isPrecise
+    ? t('sites:form.preciseFix', { distance })
+    : t('sites:form.impreciseFix', { distance });
+  useAnnouncement(message);
+  return <Banner tone={isPrecise ? 'success' : 'warning'} message={message} />;
 }
 
 /** The form's `coordinates` text, pasted or filled from the phone's position. */

@@ -2,28 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorBanner, ListGroup, ListRow, ListSkeleton } from '..';
 import { useDisplayHealth } from '../../hooks/displayHealth';
-import { useConfirmation, useErrorSnackbar, useSnackbar } from '../../hooks/feedback';
 import { useRevokeDisplay } from '../../hooks/sites';
 
 function DisplayRow({ display }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const showSnackbar = useSnackbar();
   const health = useDisplayHealth(display.lastContactAt);
-  const revocation = useRevokeDisplay({
-    onSuccess: () => showSnackbar(t('sites:revoke.done')),
-    onError: useErrorSnackbar(),
-  });
-
-  async function revokeDisplay() {
-    const isConfirmed = await requestConfirmation({
-      title: t('sites:revoke.title', { name: display.name }),
-      message: t('sites:revoke.message'),
-      confirmLabel: t('sites:revoke.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) revocation.mutate(display.id);
-  }
+  const revocation = useRevokeDisplay(display);
 
   return (
     <ListRow
@@ -40,7 +24,7 @@ function DisplayRow({ display }) {
           title={t('sites:revoke.action')}
           accessibilityLabel={t('sites:revoke.label', { name: display.name })}
           isLoading={revocation.isPending}
-          onPress={revokeDisplay}
+          onPress={() => revocation.confirmAndSend()}
         />
       }
     />

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen } from '../../components';
 import { SiteForm } from '../../components/sites/SiteForm';
-import { useRuntime } from '../../hooks/runtime';
-import { useSite } from '../../hooks/sites';
+import { useSite, useUpdateSite } from '../../hooks/sites';
 import { formatCoordinates } from '../../utils/coordinates';
 
 export function EditSiteScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
-  const { api } = useRuntime();
+  const updateSite = useUpdateSite(id);
   const query = useSite(id);
   const title = t('sites:detail.edit');
 
@@ -28,7 +27,7 @@ export function EditSiteScreen() {
     <SiteForm
       title={title}
       defaultValues={{ name, coordinates, radiusM, rotationSec, timeZone }}
-      onSave={(body) => api.call('updateSite', { params: { id }, body })}
+      onSave={updateSite}
     />
   );
 }

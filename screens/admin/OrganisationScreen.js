@@ -15,8 +15,7 @@ import { OrganisationCodeGroup } from '../../components/organisation/Organisatio
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm, useUnsavedChangesGuard } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
-import { useOrganisation } from '../../hooks/organisation';
-import { useRuntime } from '../../hooks/runtime';
+import { useOrganisation, useUpdateOrganisation } from '../../hooks/organisation';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 import { formatDecimalHours, parseDecimalHours } from '../../utils/decimalHours';
 
@@ -92,13 +91,13 @@ function WorkingTimeCard({ form }) {
 
 function OrganisationForm({ query }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const updateOrganisation = useUpdateOrganisation();
   const showSnackbar = useSnackbar();
   const form = useApiForm({
     // `values` follows a refetch, so that saving does not undo another administrator's change.
     values: buildFormValues(query.data),
     resetOptions: { keepDirtyValues: true },
-    onSubmit: (values) => api.call('updateOrganisation', { body: buildRequestBody(values) }),
+    onSubmit: (values) => updateOrganisation(buildRequestBody(values)),
     onSuccess(organisation) {
       form.reset(buildFormValues(organisation), { keepDirtyValues: false });
       showSnackbar(t('organisation:settings.saved'));

@@ -11,7 +11,6 @@ import { useDebouncedValue } from '../../hooks/debounce';
 
 // The API's `PeopleFilter` values, and `not_registered` for the roster.
 const FILTERS = ['current', 'admins', 'not_registered', 'deletion_requested', 'inactive'];
-const MAXIMUM_SEARCH_LENGTH = 100;
 
 export function PeopleScreen() {
   const { t } = useTranslation();
@@ -32,7 +31,6 @@ export function PeopleScreen() {
             value={searchText}
             onChangeText={setSearchText}
             placeholder={t('people:search')}
-            maxLength={MAXIMUM_SEARCH_LENGTH}
           />
           <FilterChips
             filters={FILTERS}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow, Button, DetailRow, ListGroup, QueryView, Screen } from '../../components';
 import { DisplayList } from '../../components/sites/DisplayList';
 import { StartDisplaySheet } from '../../components/sites/StartDisplaySheet';
-import { useConfirmation, useErrorSnackbar, useSnackbar } from '../../hooks/feedback';
 import { useFormat } from '../../hooks/format';
 import { useGoBack } from '../../hooks/navigation';
 import { useDeleteSite, useDisplays, useSite } from '../../hooks/sites';
@@ -38,22 +37,7 @@ function SiteDetails({ site }) {
 function DeleteSiteRow({ site }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const requestConfirmation = useConfirmation();
-  const showSnackbar = useSnackbar();
-  const deletion = useDeleteSite({
-    onSuccess: () => showSnackbar(t('sites:delete.done')),
-    onError: useErrorSnackbar(),
-  });
-
-  async function deleteSite() {
-    const isConfirmed = await requestConfirmation({
-      title: t('sites:delete.title', { name: site.name }),
-      message: t('sites:delete.message'),
-      confirmLabel: t('sites:delete.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(site.id, { onSuccess: goBack });
-  }
+  const deletion = useDeleteSite(site);
 
   return (
     <ActionRow
@@ -61,7 +45,7 @@ function DeleteSiteRow({ site }) {
       tone="error"
       title={t('sites:delete.action')}
       isLoading={deletion.isPending}
-      onPress={deleteSite}
+      onPress={() => deletion.confirmAndSend({ onSuccess: goBack })}
     />
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
+import { useConfirmPasswordReset, useRequestPasswordReset } from '../../hooks/password';
 import { useRuntime } from '../../hooks/runtime';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 import { FormIntro } from './FormIntro';
@@ -20,10 +21,10 @@ const LIMITS = FIELD_LIMITS.PasswordResetConfirmation;
 
 function RequestCodeStep({ email, onContinue }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const requestPasswordReset = useRequestPasswordReset();
   const form = useApiForm({
     defaultValues: { email },
-    onSubmit: (body) => api.call('requestPasswordReset', { body }),
+    onSubmit: requestPasswordReset,
     onSuccess: ({ isMailEnabled }, values) =>
       onContinue({ ...values, codeSource: isMailEnabled ? 'mail' : 'administrator' }),
   });
@@ -44,11 +45,12 @@ function RequestCodeStep({ email, onContinue }) {
 function NewPasswordStep({ email, codeSource, onBack }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { api, session } = useRuntime();
+  const { session } = useRuntime();
+  const confirmPasswordReset = useConfirmPasswordReset();
   const showSnackbar = useSnackbar();
 
   async function resetPassword(body) {
-    await api.call('confirmPasswordReset', { body });
+    await confirmPasswordReset(body);
     showSnackbar(t('auth:reset.confirm.success'));
     // The code is used up, so a failed sign-in must not leave the user on this form.
     await session

@@ -13,13 +13,14 @@ import {
   PeriodPicker,
   RefreshErrorBanner,
   Screen,
-  usePeriodRange,
   VirtualList,
 } from '../../components';
 import { DayRecords } from '../../components/time/DayRecords';
+import { useMe } from '../../hooks/account';
 import { useOpenRequests } from '../../hooks/corrections';
+import { usePeriodRange } from '../../hooks/period';
 import { useHasRecords, useRecords } from '../../hooks/records';
-import { useFilters, useIsOnline, useRuntime, useSession, useToday } from '../../hooks/runtime';
+import { useFilters, useIsOnline, useRuntime, useToday } from '../../hooks/runtime';
 import { isDateInRange, listDates } from '../../utils/period';
 import { addEmptyDays } from '../../utils/recordDays';
 
@@ -40,7 +41,7 @@ export function HistoryScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { filters } = useRuntime();
-  const me = useSession((session) => session.me);
+  const me = useMe();
   const isOnline = useIsOnline();
   const today = useToday();
   const period = useFilters((state) => state.history);

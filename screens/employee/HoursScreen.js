@@ -10,12 +10,12 @@ import {
   PeriodPicker,
   RefreshErrorBanner,
   Screen,
-  usePeriodRange,
   VirtualList,
 } from '../../components';
 import { DayRow } from '../../components/time/DayRow';
 import { HoursCard } from '../../components/time/HoursCard';
 import { useOpenHistory } from '../../hooks/history';
+import { usePeriodRange } from '../../hooks/period';
 import { useFilters, useRuntime, useSession } from '../../hooks/runtime';
 import { useOwnTimesheet } from '../../hooks/timesheet';
 

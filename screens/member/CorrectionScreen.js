@@ -14,7 +14,6 @@ import {
   useCorrectionPreview,
   useWithdrawCorrection,
 } from '../../hooks/corrections';
-import { useConfirmation, useErrorSnackbar } from '../../hooks/feedback';
 import { useFormat } from '../../hooks/format';
 import { useSession } from '../../hooks/runtime';
 
@@ -39,18 +38,7 @@ function Conversation({ correction }) {
 
 function WithdrawRow({ correction }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const withdrawal = useWithdrawCorrection(correction.id, { onError: useErrorSnackbar() });
-
-  async function confirmWithdrawal() {
-    const isConfirmed = await requestConfirmation({
-      title: t('corrections:withdraw.title'),
-      message: t('corrections:withdraw.message'),
-      confirmLabel: t('corrections:withdraw.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) withdrawal.mutate();
-  }
+  const withdrawal = useWithdrawCorrection(correction.id);
 
   return (
     <ActionRow
@@ -58,7 +46,7 @@ function WithdrawRow({ correction }) {
       tone="error"
       title={t('corrections:withdraw.action')}
       isLoading={withdrawal.isPending}
-      onPress={confirmWithdrawal}
+      onPress={() => withdrawal.confirmAndSend()}
     />
   );
 }

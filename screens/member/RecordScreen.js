@@ -19,9 +19,10 @@ import { ReasonBadge } from '../../components/review/ReasonBadge';
 import { ReviewControls } from '../../components/review/ReviewControls';
 import { RecordFacts } from '../../components/time/RecordFacts';
 import { SPACING } from '../../constants/layout';
+import { useMe } from '../../hooks/account';
 import { useFormat } from '../../hooks/format';
 import { usePerson } from '../../hooks/people';
-import { useRecord } from '../../hooks/reviews';
+import { useRecord } from '../../hooks/records';
 import { useSession } from '../../hooks/runtime';
 import { canAcceptRecord, canRejectRecord, getReviewReason } from '../../utils/recordEvidence';
 import { isCountedRecord } from '../../utils/timesheet';
@@ -61,7 +62,7 @@ function getNoticeName(record) {
 function RecordDetail({ record, isOnServer }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const me = useSession((session) => session.me);
+  const me = useMe();
   const isAdmin = useSession((session) => session.isAdmin);
   const isOwn = record.userId === me?.id;
   const isLocked = record.workDate <= me?.lockedThrough;

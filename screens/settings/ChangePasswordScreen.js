@@ -4,19 +4,19 @@ import { Banner, PasswordField, Screen, SubmitButton } from '../../components';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm, useUnsavedChangesGuard } from '../../hooks/form';
 import { useGoBack } from '../../hooks/navigation';
-import { useRuntime } from '../../hooks/runtime';
+import { useChangePassword } from '../../hooks/password';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 
 const LIMITS = FIELD_LIMITS.PasswordChangeRequest;
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const changePassword = useChangePassword();
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
   const form = useApiForm({
     defaultValues: { currentPassword: '', newPassword: '' },
-    onSubmit: (body) => api.call('changePassword', { body }),
+    onSubmit: changePassword,
     onSuccess: () => {
       showSnackbar(t('auth:reset.confirm.success'));
       goBack();

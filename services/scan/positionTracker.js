@@ -2,7 +2,7 @@ import { SECOND_MS } from '../../utils/duration.js';
 
 const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 const MAXIMUM_FIX_AGE_MS = 30 * SECOND_MS;
-const SETTLED_ACCURACY_M = 50;
+export const SETTLED_ACCURACY_M = 50;
 
 const isSettled = (fix) => fix.accuracyM <= SETTLED_ACCURACY_M;
 

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE } from '../constants/layout';
+import { RADIUS } from '../constants/layout';
 import { useTheme } from '../hooks/theme';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
-/** The box alone, for a row that is itself the checkbox. */
+/** The box of a row that is itself the checkbox. */
 export function CheckMark({ isChecked }) {
   const { colors } = useTheme();
   const boxColors = isChecked
@@ -18,29 +17,7 @@ export function CheckMark({ isChecked }) {
   );
 }
 
-export function Checkbox({ label, isChecked, onChange, ...props }) {
-  return (
-    <Touchable
-      role="checkbox"
-      accessibilityLabel={label}
-      aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
-      style={styles.target}
-      {...props}
-    >
-      <CheckMark isChecked={isChecked} />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  target: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    borderRadius: SIZE.touchTarget / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   box: {
     width: 24,
     height: 24,

@@ -1,8 +1,9 @@
-import { Sheet, SubmitButton } from '..';
 import { useDiscardConfirmation } from '../../hooks/form';
+import { Sheet } from '../Sheet';
+import { SubmitButton } from './SubmitButton';
 
 /** A sheet around a `useApiForm` form, which asks before it discards typed text. */
-export function PersonFormSheet({ form, title, submitProps, onClose, children }) {
+export function FormSheet({ form, title, submitProps, onClose, children }) {
   const confirmDiscard = useDiscardConfirmation();
 
   async function closeSheet() {
