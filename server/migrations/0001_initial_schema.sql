@@ -6,6 +6,10 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 -- Identifiers are ASCII, and bytewise comparison is the cheapest.
 CREATE DOMAIN identifier AS text COLLATE "C";
 
+-- A table's CHECK would be parsed and evaluated at every scan, which updates users. A domain's is only when it is assigned.
+CREATE DOMAIN user_role AS text CHECK (VALUE IN ('employee', 'admin'));
+CREATE DOMAIN user_status AS text CHECK (VALUE IN ('pending', 'active', 'rejected', 'disabled', 'deleted'));
+
 CREATE TABLE organisations (
     id                      identifier PRIMARY KEY,
     name                    text NOT NULL,
@@ -40,8 +44,8 @@ CREATE TABLE users (
     email                 text UNIQUE,
     employee_no           text NOT NULL,
     password_hash         text,
-    role                  text NOT NULL CHECK (role IN ('employee', 'admin')),
-    status                text NOT NULL CHECK (status IN ('pending', 'active', 'rejected', 'disabled', 'deleted')),
+    role                  user_role NOT NULL,
+    status                user_status NOT NULL,
     language              text NOT NULL DEFAULT 'en',
     -- Incremented by every write that a scan of this user is judged by.
     record_version        bigint NOT NULL DEFAULT 0,

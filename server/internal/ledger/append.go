@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"shiftmark/server/api"
+	"shiftmark/server/internal/database"
 	"shiftmark/server/internal/model"
 	"shiftmark/server/internal/timesheet"
 )
@@ -56,13 +57,13 @@ func Append(db *gorm.DB, row *model.Record, tail Tail) (bool, error) {
 			shiftRow.StartedAt, shiftRow.SiteID, shiftRow.EntryOffsetSec, shiftRow.ExitAt, shiftRow.ExitOffsetSec, shiftRow.IsPending,
 		}
 	}
-	result := db.Exec(statement, append([]any{
+	rowCount, err := database.Exec(db, statement, append([]any{
 		tail.Version, row.ID, row.UserID, row.SiteID, row.ScannedAt, row.UTCOffsetSec, row.ReceivedAt, row.ClaimedDeviceID,
 		row.ClaimedSiteID, row.ClaimedType, row.QRWindow, row.QRMac, row.Lat, row.Lng, row.AccuracyM, row.IsMocked,
 		row.IsClockRollback, row.Signature, row.ServerStatus, row.Reason, row.DistanceM, row.RadiusM, row.Type, row.WorkDate,
 		row.IsLongShift,
 	}, shiftArguments...)...)
-	return result.RowsAffected == 1, result.Error
+	return rowCount == 1, err
 }
 
 func pairWithTail(row model.Record, tail Tail) (shift timesheet.Shift, derivation timesheet.Derivation, isAppendable bool) {

@@ -10,6 +10,7 @@ import (
 
 	"shiftmark/server/api"
 	"shiftmark/server/internal/auth"
+	"shiftmark/server/internal/database"
 	"shiftmark/server/internal/ledger"
 	"shiftmark/server/internal/model"
 )
@@ -72,9 +73,9 @@ func loadFacts(db *gorm.DB, sessionID string, upload api.RecordUpload) (scanFact
 	var site nullableSite
 	var last nullableRecord
 	var siteVersionsJSON []byte
-	err := db.Raw(factsSQL, sessionID, upload.ID, upload.DeviceID, upload.SiteID, upload.ScannedAt.Add(-rotationGracePeriod),
+	err := database.QueryRow(db, factsSQL, sessionID, upload.ID, upload.DeviceID, upload.SiteID, upload.ScannedAt.Add(-rotationGracePeriod),
 		upload.ScannedAt.Add(-duplicateInterval), upload.ScannedAt.Add(duplicateInterval),
-	).Row().Scan(
+	).Scan(
 		&facts.OrgID, &facts.UserID, &facts.UserStatus, &facts.Tail.Version,
 		&facts.QRSecret, &facts.Tail.MaxShiftHours, &facts.Tail.LockedThrough,
 		&facts.PublicKey, &facts.IsDeviceRevoked, &facts.IsDeviceShared,
