@@ -59,6 +59,11 @@ const UNTRANSLATED_TEXT = {
   message: 'Text that users see or hear comes from locales/. Use t().',
 };
 
+const API_REQUEST = {
+  selector: 'MemberExpression[object.name="api"]',
+  message: 'Screens and components reach the API through a hook in hooks/.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'coverage/', 'screenshots/', 'server/', '**/generated/']),
   expoConfig,
@@ -80,6 +85,10 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': ['error', { paths: [ALL_ICON_FONTS], patterns: [NATIVE_MODULES] }],
     },
+  },
+  {
+    files: ['{components,screens}/**/*.js'],
+    rules: { 'no-restricted-syntax': ['error', UNTRANSLATED_TEXT, API_REQUEST] },
   },
   {
     files: ['{services,stores,utils}/**/*.js'],

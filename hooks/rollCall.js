@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toggleItem } from '../utils/sets';
 import { useConfirmation } from './feedback';
 import { useUnsavedChangesGuard } from './form';
 import { useRuntime } from './runtime';
@@ -18,11 +19,7 @@ export function useRollCall(presences) {
 
   function togglePresence({ person }) {
     haptics.notifySelection();
-    setCheckedIds((previousIds) => {
-      const nextIds = new Set(previousIds);
-      if (!nextIds.delete(person.id)) nextIds.add(person.id);
-      return nextIds;
-    });
+    setCheckedIds((previousIds) => toggleItem(previousIds, person.id));
   }
 
   const confirmEnd = () =>

@@ -8,6 +8,7 @@ import { createDisplayCodes } from './displayCodes.js';
 import { createHistoryCache } from './historyCache.js';
 import { startLifecycle } from './lifecycle.js';
 import { createLiveEvents } from './liveEvents.js';
+import { createPresenceCache } from './presenceCache.js';
 import { createQueryClient } from './queryClient.js';
 import { createRecordQueue } from './recordQueue.js';
 import { createServerClock } from './serverClock.js';
@@ -59,6 +60,7 @@ export function createRuntime(adapters, { getText = (key) => key } = {}) {
   });
   const history = createHistoryCache({ api, storage, clock });
   const sites = createSiteCache({ api, storage });
+  const presence = createPresenceCache({ api, storage, clock });
   const queue = createRecordQueue({
     api,
     storage,
@@ -99,8 +101,8 @@ export function createRuntime(adapters, { getText = (key) => key } = {}) {
     filters.reset();
     await Promise.all(
       me
-        ? [queue.open(me.id), history.open(me.id), sites.open(me.orgId)]
-        : [history.clear(), sites.clear()],
+        ? [queue.open(me.id), history.open(me.id), sites.open(me.orgId), presence.open(me.id)]
+        : [history.clear(), sites.clear(), presence.clear()],
     );
   }
 
@@ -116,6 +118,7 @@ export function createRuntime(adapters, { getText = (key) => key } = {}) {
     queue,
     history,
     sites,
+    presence,
     deviceKeys,
     displayCodes,
 

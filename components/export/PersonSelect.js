@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionList, PickerButton, QueryView, SearchField, Sheet } from '..';
+import { OptionList, PickerButton, QueryView, SearchField, SegmentedControl, Sheet } from '..';
 import { useDebouncedValue } from '../../hooks/debounce';
 import { usePeople, usePerson } from '../../hooks/people';
 import { NoSearchResults } from '../people/NoSearchResults';
+
+// `inactive` includes deleted accounts, whose hours stay for the retention period.
+const FILTERS = ['current', 'inactive'];
 
 function PersonOptions({ userId, onSelect }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const query = usePeople({ search, filter: 'current' });
+  const [filter, setFilter] = useState(FILTERS[0]);
+  const query = usePeople({ search, filter });
 
   function renderOptions({ pages: [{ items, nextCursor }] }) {
     if (items.length === 0) return <NoSearchResults />;
@@ -36,7 +40,11 @@ function PersonOptions({ userId, onSelect }) {
         value={searchText}
         onChangeText={setSearchText}
         placeholder={t('people:search')}
-        maxLength={100}
+      />
+      <SegmentedControl
+        options={FILTERS.map((value) => ({ value, label: t(`people:filter.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
       />
       <QueryView query={query}>{renderOptions}</QueryView>
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Banner, EmptyState, ListRow, PagedList } from '..';
 import { useFormat } from '../../hooks/format';
-import { useLockBlockers } from '../../hooks/payroll';
+import { useLockBlockers } from '../../hooks/periodLock';
 
 const getBlockerKey = ({ kind, person, date, correctionId }) =>
   [kind, person.id, date, correctionId].join();

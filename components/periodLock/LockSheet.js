@@ -4,28 +4,18 @@ import { FormSheet, Text, TextField } from '..';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
-import { useRuntime } from '../../hooks/runtime';
+import { useLockPeriod } from '../../hooks/periodLock';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 
 export function LockSheet({ through, onClose }) {
   const { t } = useTranslation();
-  const { api, queryClient } = useRuntime();
+  const lockPeriod = useLockPeriod();
   const { formatDate } = useFormat();
   const showSnackbar = useSnackbar();
 
-  async function lockPeriod({ note }) {
-    try {
-      return await api.call('lockPeriod', { body: { through, note: note.trim() } });
-    } catch (error) {
-      // A refusal means that the lock date or the blockers behind the sheet are out of date.
-      queryClient.invalidateQueries({ queryKey: ['periodLock'] });
-      throw error;
-    }
-  }
-
   const form = useApiForm({
     defaultValues: { note: '' },
-    onSubmit: lockPeriod,
+    onSubmit: ({ note }) => lockPeriod({ through, note: note.trim() }),
     onSuccess: () => {
       onClose();
       showSnackbar(t('timesheets:lock.done'));

@@ -4,17 +4,17 @@ import { DateTimeField, FormSheet, Text, TextField } from '..';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
-import { useRuntime } from '../../hooks/runtime';
+import { useReopenPeriod } from '../../hooks/periodLock';
 import { FIELD_LIMITS } from '../../services/generated/fieldLimits';
 
 export function ReopenSheet({ initialDate, lockedThrough, onClose }) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
+  const reopenPeriod = useReopenPeriod();
   const { formatDate } = useFormat();
   const showSnackbar = useSnackbar();
   const form = useApiForm({
     defaultValues: { from: initialDate, note: '' },
-    onSubmit: ({ from, note }) => api.call('reopenPeriod', { body: { from, note: note.trim() } }),
+    onSubmit: ({ from, note }) => reopenPeriod({ from, note: note.trim() }),
     onSuccess: (_, { from }) => {
       onClose();
       showSnackbar(t('timesheets:reopen.done', { date: formatDate(from) }));

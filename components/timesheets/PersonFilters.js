@@ -20,7 +20,6 @@ export function PersonFilters({ searchText, onSearchChange, siteId, onSiteChange
           value={searchText}
           onChangeText={onSearchChange}
           placeholder={t('timesheets:filter.search')}
-          maxLength={100}
         />
       </View>
       <View style={styles.site}>

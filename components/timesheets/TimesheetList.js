@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorBanner, ListGroup, ListSkeleton, PagedList } from '..';
 import { useFormat } from '../../hooks/format';
-import { useTimesheetList, useTimesheetTotals } from '../../hooks/payroll';
+import { useTimesheetList, useTimesheetTotals } from '../../hooks/timesheet';
 import { NoSearchResults } from '../people/NoSearchResults';
 import { LockRow } from './LockRow';
 import { TimesheetRow } from './TimesheetRow';

@@ -17,6 +17,7 @@ import { ApprovalCard, SelectableApprovalCard } from '../../components/approvals
 import { SPACING } from '../../constants/layout';
 import { useApprovals, useDecideApprovals } from '../../hooks/approvals';
 import { hasWarning } from '../../utils/approvals';
+import { toggleItem } from '../../utils/sets';
 
 const getPersonId = (approval) => approval.person.id;
 
@@ -72,12 +73,6 @@ export function ApprovalsScreen() {
   const approvals = query.data?.pages.flatMap((page) => page.items) ?? [];
   const isSelecting = selectedIds !== null;
 
-  function toggleSelection(id) {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(id)) nextIds.add(id);
-    setSelectedIds(nextIds);
-  }
-
   function renderApproval(approval) {
     if (!isSelecting) return <ApprovalCard approval={approval} />;
     const id = getPersonId(approval);
@@ -85,7 +80,7 @@ export function ApprovalsScreen() {
       <SelectableApprovalCard
         approval={approval}
         isSelected={selectedIds.has(id)}
-        onToggle={() => toggleSelection(id)}
+        onToggle={() => setSelectedIds(toggleItem(selectedIds, id))}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import {
   ActionRow,
   Card,
   ListGroup,
+  ListRow,
   ListSkeleton,
   QueryView,
   Screen,
@@ -56,6 +58,21 @@ function WelcomeCard() {
   );
 }
 
+/** Keeps the roll call within reach when the overview cannot be loaded. */
+function PresenceLink() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="people-outline"
+        title={t('overview:presence.title')}
+        onPress={() => router.push('/admin/presence')}
+      />
+    </ListGroup>
+  );
+}
+
 function OverviewContent({ overview }) {
   const hasSites = overview.sites.length > 0;
   return (
@@ -76,6 +93,7 @@ export function OverviewScreen() {
       <QueryView query={query} skeleton={<ListSkeleton cardCount={1} rowCount={4} />}>
         {(overview) => <OverviewContent overview={overview} />}
       </QueryView>
+      {!query.data && query.error && <PresenceLink />}
       <OverviewLinks />
     </Screen>
   );

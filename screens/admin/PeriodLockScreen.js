@@ -16,7 +16,7 @@ import { BlockerList } from '../../components/periodLock/BlockerList';
 import { LockSheet } from '../../components/periodLock/LockSheet';
 import { ReopenSheet } from '../../components/periodLock/ReopenSheet';
 import { useFormat } from '../../hooks/format';
-import { usePeriodLock } from '../../hooks/payroll';
+import { usePeriodLock } from '../../hooks/periodLock';
 import { useToday } from '../../hooks/runtime';
 import { getMonthStart, suggestLockDate } from '../../utils/reportPeriod';
 

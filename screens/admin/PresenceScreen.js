@@ -19,7 +19,7 @@ import { RollCallProgress } from '../../components/overview/RollCallProgress';
 import { NoSearchResults } from '../../components/people/NoSearchResults';
 import { PersonFilters } from '../../components/timesheets/PersonFilters';
 import { useFormat } from '../../hooks/format';
-import { usePresence } from '../../hooks/overview';
+import { usePresence } from '../../hooks/presence';
 import { useRollCall } from '../../hooks/rollCall';
 import { foldSearchText } from '../../utils/searchText';
 

@@ -14,8 +14,8 @@ import { LockRow } from '../../components/timesheets/LockRow';
 import { TotalsCard } from '../../components/timesheets/TotalsCard';
 import { useOpenRequests } from '../../hooks/corrections';
 import { useFormat } from '../../hooks/format';
-import { useTimesheetDay } from '../../hooks/payroll';
 import { useSession } from '../../hooks/runtime';
+import { useTimesheetDay } from '../../hooks/timesheet';
 import { getShiftProblem } from '../../utils/recordStatus';
 
 function DayContent({ day: { person, totals, recordDay }, date }) {

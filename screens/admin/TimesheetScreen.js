@@ -1,15 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  EmptyState,
-  IconButton,
-  ListSkeleton,
-  QueryView,
-  Screen,
-  VirtualList,
-} from '../../components';
+import { Banner, EmptyState, ListSkeleton, QueryView, Screen, VirtualList } from '../../components';
+import { ExportButton } from '../../components/export/ExportButton';
 import { DayRow } from '../../components/time/DayRow';
 import { HoursCard } from '../../components/time/HoursCard';
 import { ReportPeriodPicker } from '../../components/timesheets/ReportPeriodPicker';
@@ -78,14 +71,7 @@ export function TimesheetScreen() {
     <Screen
       title={(person ?? query.data?.person)?.fullName ?? t('timesheets:person.title')}
       isScrollable={false}
-      action={
-        <IconButton
-          icon="share-outline"
-          variant="soft"
-          label={t('export:title')}
-          onPress={() => router.push({ pathname: '/export', params: exportParams })}
-        />
-      }
+      action={<ExportButton params={exportParams} />}
       toolbar={<ReportPeriodPicker {...reportPeriod} />}
     >
       <VirtualList

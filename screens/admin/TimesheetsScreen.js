@@ -1,8 +1,9 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Screen } from '../../components';
+import { Screen } from '../../components';
+import { ExportButton } from '../../components/export/ExportButton';
 import { PersonFilters } from '../../components/timesheets/PersonFilters';
 import { ReportPeriodPicker } from '../../components/timesheets/ReportPeriodPicker';
 import { TimesheetList } from '../../components/timesheets/TimesheetList';
@@ -11,7 +12,7 @@ import { useReportPeriod } from '../../hooks/reportPeriod';
 
 export function TimesheetsScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
+
   const reportPeriod = useReportPeriod(useLocalSearchParams());
   const [siteId, setSiteId] = useState();
   const [searchText, setSearchText] = useState('');
@@ -22,14 +23,7 @@ export function TimesheetsScreen() {
     <Screen
       title={t('timesheets:title')}
       isScrollable={false}
-      action={
-        <IconButton
-          icon="share-outline"
-          variant="soft"
-          label={t('export:title')}
-          onPress={() => router.push({ pathname: '/export', params: scope })}
-        />
-      }
+      action={<ExportButton params={scope} />}
       toolbar={<ReportPeriodPicker {...reportPeriod} />}
     >
       <TimesheetList

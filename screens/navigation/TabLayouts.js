@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ADMIN_TABS, EMPLOYEE_TABS } from '../../constants/tabs';
 import { WorkspaceContext } from '../../contexts/ScreenContext';
 import { useOverview } from '../../hooks/overview';
+import { usePresenceSnapshotRefresh } from '../../hooks/presence';
 import { useRuntime } from '../../hooks/runtime';
 
 function WorkspaceTabs({ workspace, tabs, badgeCounts = {} }) {
@@ -26,6 +27,7 @@ export function EmployeeTabsLayout() {
 }
 
 export function AdminTabsLayout() {
+  usePresenceSnapshotRefresh();
   const overview = useOverview().data;
   const badgeCounts = overview && {
     approvals: overview.approvalCount,

@@ -49,6 +49,19 @@ test('exports every record of the chosen person', async () => {
   expect(text).not.toContain('Alex Morgan');
 });
 
+test('finds a person whose account was deleted', async () => {
+  const { admin, employee } = workplace;
+  await employee.api.post('/me/deletion-request');
+  await admin.api.post(`/people/${employee.id}/deletion`, { decision: 'accept' });
+  const app = await renderExport();
+
+  await pressButton('Person');
+  await pressText('Inactive');
+  await pressText('Zoe Quinn');
+
+  expect(await exportCsvText(app)).toMatch(/Zoe Quinn.*,480,/);
+});
+
 test('exports only the chosen site', async () => {
   const clinic = await workplace.organisation.createSite({ name: 'Clinic' });
   await workplace.employee.workShift(clinic, '2027-01-05T08:00:00Z', '2027-01-05T11:00:00Z');

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { HOUR_MS } from '../../../utils/duration';
 import { fillFields, pressButton } from '../../support/actions';
 import { expectText, pressText, setUpWorkplace } from './workplace';
 
@@ -105,4 +106,42 @@ test('asks before ending an unfinished roll call', async () => {
   await pressButton('End roll call');
 
   await expectText(/1 person has not been ticked off/);
+});
+
+describe('when the connection is lost before the list is opened', () => {
+  let phone;
+
+  beforeEach(async () => {
+    ({ phone } = await workplace.renderAsAdmin('/admin/overview'));
+    await screen.findByText('Clinic');
+    await waitFor(() =>
+      expect(Object.keys(phone.storage.getEntries())).toEqual(
+        expect.arrayContaining(['presence', 'sites']),
+      ),
+    );
+    act(() => phone.connectivity.setOnline(false));
+  });
+
+  test('a site shows its own people', async () => {
+    await pressText('Clinic');
+
+    await expectText('1 person');
+    expect(screen.getByText('Alex Morgan')).toBeOnTheScreen();
+  });
+
+  test('the list is reachable after a restart', async () => {
+    await workplace.renderAsAdmin('/admin/overview', { phone });
+
+    await pressButton('At work now');
+
+    await expectText('2 people');
+  });
+
+  test('a list from the day before is not offered', async () => {
+    await workplace.world.advanceTime(24 * HOUR_MS);
+
+    await renderPresence({ phone });
+
+    await expectText('No connection');
+  });
 });

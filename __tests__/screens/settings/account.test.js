@@ -63,14 +63,20 @@ describe('password change', () => {
 });
 
 describe('deletion request', () => {
-  test('it can be filed and withdrawn', async () => {
+  test('it can be filed', async () => {
     await world.renderApp({ as: employee, path: '/account/deletion' });
 
     await pressButton('Request deletion');
     await screen.findByText(/Requested on/);
     expect(await employee.api.get('/me')).toHaveProperty('deletionRequestedAt');
+  });
+
+  test('it can be withdrawn', async () => {
+    await world.renderApp({ as: employee, path: '/account/deletion' });
+    await pressButton('Request deletion');
 
     await pressButton('Withdraw request');
+
     await screen.findByRole('button', { name: 'Request deletion' });
     expect(await employee.api.get('/me')).not.toHaveProperty('deletionRequestedAt');
   });

@@ -49,11 +49,17 @@ test('shows earlier weeks in the month view', async () => {
   expect(await screen.findByText('8 h 04 min')).toBeOnTheScreen();
 });
 
-test('marks a missing exit and offers a correction', async () => {
+test('marks a missing exit', async () => {
+  await workplace.employee.scan(workplace.site, '2027-01-11T08:00:00Z');
+  await renderHistory();
+
+  expect(await screen.findByText('Missing exit')).toBeOnTheScreen();
+});
+
+test('offers a correction for a missing exit', async () => {
   await workplace.employee.scan(workplace.site, '2027-01-11T08:00:00Z');
   const app = await renderHistory();
 
-  expect(await screen.findByText('Missing exit')).toBeOnTheScreen();
   await pressButton('Ask for a correction');
 
   await screen.findByText('What happened?');
