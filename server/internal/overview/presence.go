@@ -46,7 +46,8 @@ func (s *Service) ListPresence(ctx context.Context, principal auth.Principal, pa
 	if err != nil {
 		return api.PresencePage{}, err
 	}
-	query = query.Select("users.sort_name, user_id, users.full_name, users.employee_no, sites.name AS site_name, entry_at, entry_offset_sec").
+	query = query.
+		Select("users.sort_name, user_id, users.full_name, users.employee_no, sites.name AS site_name, entry_at, entry_offset_sec").
 		Joins("LEFT JOIN sites ON sites.id = shifts.site_id").
 		Where("users.org_id = ?", principal.OrgID)
 	if after != nil {
