@@ -2,7 +2,6 @@ package record
 
 import (
 	"database/sql"
-	"encoding/json"
 	"errors"
 	"time"
 
@@ -15,7 +14,7 @@ import (
 	"shiftmark/server/internal/model"
 )
 
-// scanFacts is everything stored that an upload is judged by, read in one statement and so from one snapshot.
+// scanFacts is everything stored that an upload is judged by.
 type scanFacts struct {
 	OrgID      string
 	UserID     string
@@ -32,6 +31,8 @@ type scanFacts struct {
 	// SiteVersions are those replaced later than rotationGracePeriod before the scan, oldest first.
 	SiteVersions []model.SiteVersion
 
+	// IsStored and HasCloseRecord are read only if the scan is not clearly later than Tail.LastRecord. Such a scan has no
+	// close record, and the primary key reveals the rare case that it is stored.
 	IsStored       bool
 	HasCloseRecord bool
 	Tail           ledger.Tail
@@ -47,20 +48,13 @@ const factsSQL = `
 				AND (SELECT status FROM users AS owners WHERE owners.id = others.user_id) = 'active'
 		),
 		sites.name, sites.lat, sites.lng, sites.radius_m, sites.rotation_sec, sites.time_zone, sites.created_at, sites.deleted_at,
-		(
-			SELECT json_agg(json_build_object(
-				'Lat', lat, 'Lng', lng, 'RadiusM', radius_m, 'RotationSec', rotation_sec, 'ReplacedAt', replaced_at
-			) ORDER BY replaced_at, id)
-			FROM site_versions WHERE site_id = sites.id AND replaced_at > $5
-		),
-		EXISTS (SELECT FROM records WHERE id = $2),
-		EXISTS (SELECT FROM records WHERE user_id = users.id AND scanned_at BETWEEN $6 AND $7 AND ` + ledger.CountedCondition + `),
+		EXISTS (SELECT FROM site_versions WHERE site_id = sites.id AND replaced_at > $4),
 		last.scanned_at, last.utc_offset_sec, last.site_id, last.server_status, last.type
 	FROM sessions
 	JOIN users ON users.id = sessions.user_id
 	JOIN organisations ON organisations.id = users.org_id
-	LEFT JOIN devices ON devices.id = $3 AND devices.user_id = users.id
-	LEFT JOIN sites ON sites.id = $4 AND sites.org_id = users.org_id
+	LEFT JOIN devices ON devices.id = $2 AND devices.user_id = users.id
+	LEFT JOIN sites ON sites.id = $3 AND sites.org_id = users.org_id
 	LEFT JOIN LATERAL (
 		SELECT scanned_at, utc_offset_sec, site_id, server_status, type FROM records
 		WHERE user_id = users.id AND ` + ledger.TailCondition + `
@@ -68,19 +62,23 @@ const factsSQL = `
 	) AS last ON true
 	WHERE sessions.id = $1`
 
+const neighboursSQL = `
+	SELECT EXISTS (SELECT FROM records WHERE id = $1),
+		EXISTS (SELECT FROM records WHERE user_id = $2 AND scanned_at BETWEEN $3 AND $4 AND ` + ledger.CountedCondition + `)`
+
+// loadFacts takes one statement, and another only after a recent edit of the site or for a scan that is out of order.
 func loadFacts(db *gorm.DB, sessionID string, upload api.RecordUpload) (scanFacts, error) {
 	var facts scanFacts
 	var site nullableSite
 	var last nullableRecord
-	var siteVersionsJSON []byte
-	err := database.QueryRow(db, factsSQL, sessionID, upload.ID, upload.DeviceID, upload.SiteID, upload.ScannedAt.Add(-rotationGracePeriod),
-		upload.ScannedAt.Add(-duplicateInterval), upload.ScannedAt.Add(duplicateInterval),
-	).Scan(
+	var hasSiteVersions bool
+	graceStart := upload.ScannedAt.Add(-rotationGracePeriod)
+	err := database.QueryRow(db, factsSQL, sessionID, upload.DeviceID, upload.SiteID, graceStart).Scan(
 		&facts.OrgID, &facts.UserID, &facts.UserStatus, &facts.Tail.Version,
 		&facts.QRSecret, &facts.Tail.MaxShiftHours, &facts.Tail.LockedThrough,
 		&facts.PublicKey, &facts.IsDeviceRevoked, &facts.IsDeviceShared,
 		&site.name, &site.lat, &site.lng, &site.radiusM, &site.rotationSec, &site.timeZone, &site.createdAt, &site.deletedAt,
-		&siteVersionsJSON, &facts.IsStored, &facts.HasCloseRecord,
+		&hasSiteVersions,
 		&last.scannedAt, &last.utcOffsetSec, &last.siteID, &last.serverStatus, &last.recordType,
 	)
 	if errors.Is(err, sql.ErrNoRows) {
@@ -90,8 +88,16 @@ func loadFacts(db *gorm.DB, sessionID string, upload api.RecordUpload) (scanFact
 		return facts, err
 	}
 	facts.Site, facts.Tail.LastRecord = site.toModel(upload.SiteID), last.toModel()
-	if siteVersionsJSON != nil {
-		err = json.Unmarshal(siteVersionsJSON, &facts.SiteVersions)
+
+	if hasSiteVersions {
+		err := db.Where("site_id = ? AND replaced_at > ?", upload.SiteID, graceStart).Order("replaced_at, id").Find(&facts.SiteVersions).Error
+		if err != nil {
+			return facts, err
+		}
+	}
+	closeFrom, closeTo := upload.ScannedAt.Add(-duplicateInterval), upload.ScannedAt.Add(duplicateInterval)
+	if last.scannedAt.Valid && !last.scannedAt.Time.Before(closeFrom) {
+		err = database.QueryRow(db, neighboursSQL, upload.ID, facts.UserID, closeFrom, closeTo).Scan(&facts.IsStored, &facts.HasCloseRecord)
 	}
 	return facts, err
 }

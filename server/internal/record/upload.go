@@ -48,9 +48,9 @@ func (s *Service) Upload(ctx context.Context, sessionID string, upload api.Recor
 	if err == nil && !isAppended {
 		result, err = s.insertScanUnderLock(db, sessionID, facts.UserID, upload)
 	}
-	// The user's own uploads are serialised, so only another user's can have taken the id since facts was read.
+	// The id is another user's, or that of a record that is not counted.
 	if database.IsUniqueViolation(err, "records_pkey") {
-		return api.Record{}, newRecordConflictError(upload.ID)
+		return findReplayed(db, upload, facts)
 	}
 	if err != nil {
 		return api.Record{}, err

@@ -82,6 +82,16 @@ func TestReplayReturnsTheStoredVerdict(t *testing.T) {
 	assert.Equal(t, expected, workplace.Employee.Upload(upload))
 }
 
+func TestReplayOfARejectedScanIsNotJudgedAgain(t *testing.T) {
+	workplace := testkit.StartWorkplace(t)
+	upload := workplace.Employee.NewScan(workplace.Site, workplace.Clock.Now().Add(time.Hour))
+	expected := workplace.Employee.Upload(upload)
+	workplace.Clock.Advance(time.Hour)
+
+	assert.Equal(t, api.ServerStatusRejected, expected.ServerStatus)
+	assert.Equal(t, expected, workplace.Employee.Upload(upload))
+}
+
 func TestSameIDWithOtherContentIsAConflict(t *testing.T) {
 	workplace := testkit.StartWorkplace(t)
 	upload := workplace.Employee.NewScan(workplace.Site, workplace.Clock.Now())
