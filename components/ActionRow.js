@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../hooks/theme';
-import { Icon } from './Icon';
+import { Icon, InlineIcon } from './Icon';
 import { ListRow } from './ListRow';
 
 /** A row that reads as a command, in the accent or the error tone. */
@@ -10,7 +10,7 @@ export function ActionRow({ icon, tone = 'accent', isLoading, isDisabled, hasChe
   const chevron = hasChevron ? <Icon name="chevron-forward" size={18} tone={tone} /> : null;
   return (
     <ListRow
-      leading={<Icon name={icon} tone={tone} />}
+      leading={<InlineIcon name={icon} tone={tone} />}
       titleTone={tone}
       trailing={isLoading ? <ActivityIndicator color={textColors[tone]} /> : chevron}
       hasChevron={false}

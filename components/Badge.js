@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/layout';
 import { useTheme } from '../hooks/theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 
 export function Badge({ label, tone = 'neutral', icon, style }) {
   const { tones } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].soft }, style]}>
-      {icon && <Icon name={icon} size={13} tone={tone} />}
+      {icon && <InlineIcon name={icon} size={13} tone={tone} />}
       <Text variant="badge" tone={tone}>
         {label}
       </Text>

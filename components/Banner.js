@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
 import { useTheme } from '../hooks/theme';
-import { Icon } from './Icon';
+import { Icon, InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,7 +26,7 @@ export function Banner({ title, message, tone = 'accent', icon, actionLabel, onP
       onPress={onPress}
       style={[styles.banner, { backgroundColor: tones[tone].soft }, style]}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} tone={tone} style={styles.icon} />
+      <InlineIcon name={icon ?? DEFAULT_ICONS[tone]} size={18} tone={tone} style={styles.icon} />
       <View style={styles.texts}>
         {title ? (
           <Text variant="label" tone={tone}>

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
 import { useControlBackground, useTheme } from '../hooks/theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,7 +48,7 @@ export function Button({
     >
       {/* The label keeps its layout while loading, so the button does not change size. */}
       <View style={[styles.label, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={size === 'large' ? 26 : 20} tone={tone} />}
+        {icon && <InlineIcon name={icon} size={size === 'large' ? 26 : 20} tone={tone} />}
         <Text variant={isCompact ? 'strong' : 'button'} tone={tone} align="center">
           {title}
         </Text>

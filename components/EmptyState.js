@@ -5,8 +5,17 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** A centred explanation with the next step. `children` go below the message. */
-export function EmptyState({ icon, tone, title, message, actionLabel, onAction, children }) {
+/** A centred explanation with the next step. `details` and `children` go below the message. */
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  details,
+  children,
+}) {
   return (
     <View style={styles.state}>
       <IconTile icon={icon} tone={tone} size={72} isRound style={styles.icon} />
@@ -18,6 +27,7 @@ export function EmptyState({ icon, tone, title, message, actionLabel, onAction, 
           {message}
         </Text>
       ) : null}
+      {details ? <View style={styles.details}>{details}</View> : null}
       {children}
       {onAction && <Button title={actionLabel} onPress={() => onAction()} style={styles.action} />}
     </View>
@@ -30,10 +40,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxl,
   },
   icon: { marginBottom: SPACING.sm },
-  text: { maxWidth: 340 },
+  text: { maxWidth: 340, marginHorizontal: SPACING.sm },
+  details: { width: '100%', maxWidth: 420, marginTop: SPACING.lg, gap: SPACING.md },
   action: { marginTop: SPACING.md, minWidth: 180, paddingHorizontal: SPACING.xxl },
 });

@@ -27,13 +27,13 @@ export function Figure({ parts, accessibilityLabel, style }) {
 
 export function DurationFigure({ minutes, style }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormat();
+  const { formatDuration, formatNumber } = useFormat();
   const duration = splitMinutes(minutes);
   return (
     <Figure
       accessibilityLabel={formatDuration(minutes)}
       parts={[
-        { value: duration.hours, unit: t('common:unit.hour') },
+        { value: formatNumber(duration.hours), unit: t('common:unit.hour') },
         { value: duration.minutes, unit: t('common:unit.minute') },
       ]}
       style={style}
@@ -42,6 +42,6 @@ export function DurationFigure({ minutes, style }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  part: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  part: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
 });

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
+import { useSelectionFeedback } from '../hooks/feedback';
 import { Icon } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 
 /** A single choice among `options`: `[{ value, label, description?, icon? }]`. */
 export function OptionList({ options, value, onChange, title, footnote }) {
+  const selectValue = useSelectionFeedback(onChange);
   return (
     <View role="radiogroup" accessibilityLabel={title}>
       <ListGroup title={title} footnote={footnote}>
@@ -19,7 +21,7 @@ export function OptionList({ options, value, onChange, title, footnote }) {
               title={option.label}
               subtitle={option.description}
               icon={option.icon}
-              onPress={() => onChange(option.value)}
+              onPress={() => selectValue(option.value)}
               hasChevron={false}
               trailing={isSelected && <Icon name="checkmark" size={22} tone="accent" />}
             />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
+import { useSelectionFeedback } from '../hooks/feedback';
 import { useFormat } from '../hooks/format';
 import { usePeriodRange } from '../hooks/period';
 import { useToday } from '../hooks/runtime';
@@ -17,6 +18,7 @@ export function PeriodStepper({ period, onChange }) {
   const { formatDate, formatDateRange } = useFormat();
   const today = useToday();
   const range = usePeriodRange(period);
+  const selectPeriod = useSelectionFeedback(onChange);
   const isCurrent = range.to >= today;
   const { unit } = period;
 
@@ -24,7 +26,7 @@ export function PeriodStepper({ period, onChange }) {
   function showNextPeriod() {
     const nextPeriod = shiftPeriod({ unit, anchorDate: range.from }, 1);
     const isNextCurrent = shiftPeriod(nextPeriod, 1).anchorDate > today;
-    onChange(isNextCurrent ? { unit, anchorDate: null } : nextPeriod);
+    selectPeriod(isNextCurrent ? { unit, anchorDate: null } : nextPeriod);
   }
 
   return (
@@ -32,12 +34,12 @@ export function PeriodStepper({ period, onChange }) {
       <IconButton
         icon="chevron-back"
         label={t(`common:period.previous.${unit}`)}
-        onPress={() => onChange(shiftPeriod({ unit, anchorDate: range.from }, -1))}
+        onPress={() => selectPeriod(shiftPeriod({ unit, anchorDate: range.from }, -1))}
       />
       <Touchable
         accessibilityHint={t(`common:period.showCurrent.${unit}`)}
         isDisabled={isCurrent}
-        onPress={() => onChange({ unit, anchorDate: null })}
+        onPress={() => selectPeriod({ unit, anchorDate: null })}
         style={styles.label}
       >
         <Text variant="strong" align="center" aria-live="polite">

@@ -1,14 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACING } from '../constants/layout';
+import { useSelectionFeedback } from '../hooks/feedback';
 import { useTheme } from '../hooks/theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A header action or a filter chip. The pill is smaller than its touch target. */
-export function PillButton({ title, icon, isSelected, accessibilityLabel = title, ...props }) {
+export function PillButton({
+  title,
+  icon,
+  isSelected,
+  accessibilityLabel = title,
+  onPress,
+  ...props
+}) {
   const { colors } = useTheme();
+  const selectChip = useSelectionFeedback(onPress);
   const isUnselected = isSelected === false;
   const tone = isUnselected ? 'secondary' : 'accent';
   const pillColors = isUnselected
@@ -18,12 +27,13 @@ export function PillButton({ title, icon, isSelected, accessibilityLabel = title
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
+      onPress={isSelected === undefined ? onPress : selectChip}
       style={styles.target}
       {...props}
     >
       <View style={[styles.pill, pillColors]}>
-        {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1}>
+        {icon && <InlineIcon name={icon} size={16} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.6}>
           {title}
         </Text>
       </View>
@@ -40,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: SIZE.touchTarget / 2,
   },
   pill: {
-    minHeight: 36,
+    minHeight: SIZE.pill,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -3,7 +3,12 @@ import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_STYLE, SPACING } from '../constants/layout';
-import { BottomInsetContext, WorkspaceContext } from '../contexts/ScreenContext';
+import {
+  BottomInsetContext,
+  OverflowPropsContext,
+  WorkspaceContext,
+} from '../contexts/ScreenContext';
+import { useOverflow } from '../hooks/overflow';
 import { useTheme } from '../hooks/theme';
 import { InputScrollView } from './InputScrollView';
 import { ScreenFooter } from './ScreenFooter';
@@ -38,6 +43,8 @@ export function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The content's bottom padding may be cut off without a visible edge.
+  const { isOverflowing, overflowProps } = useOverflow(SPACING.lg);
   const isTab = use(WorkspaceContext) !== null;
   // The iOS tab bar overlaps the screen and is part of its safe area. Android's is laid out below.
   const bottomInset = isTab && Platform.OS !== 'ios' ? 0 : insets.bottom;
@@ -58,16 +65,18 @@ export function Screen({
       {hasHeader && <Header title={title} eyebrow={eyebrow} action={action} onBack={onBack} />}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <BottomInsetContext value={footer ? 0 : bottomInset}>
-        {isScrollable ? (
-          <ScrollingBody onRefresh={onRefresh} contentStyle={contentStyle}>
-            {children}
-          </ScrollingBody>
-        ) : (
-          <View style={[styles.screen, contentStyle]}>{children}</View>
-        )}
+        <OverflowPropsContext value={overflowProps}>
+          {isScrollable ? (
+            <ScrollingBody onRefresh={onRefresh} contentStyle={contentStyle}>
+              {children}
+            </ScrollingBody>
+          ) : (
+            <View style={[styles.screen, contentStyle]}>{children}</View>
+          )}
+        </OverflowPropsContext>
       </BottomInsetContext>
       {footer ? (
-        <ScreenFooter isTab={isTab} bottomInset={bottomInset}>
+        <ScreenFooter isTab={isTab} hasDivider={isOverflowing} bottomInset={bottomInset}>
           {footer}
         </ScreenFooter>
       ) : null}

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SIZE, SPACING } from '../constants/layout';
 import { FeedbackContext } from '../contexts/FeedbackProvider';
+import { useTheme } from '../hooks/theme';
 
 /** Pins `children` below a screen's content, and keeps the snackbar from covering them. */
-export function ScreenFooter({ isTab, bottomInset, children }) {
+export function ScreenFooter({ isTab, hasDivider, bottomInset, children }) {
+  const { colors } = useTheme();
   const { reserveBottomSpace } = use(FeedbackContext);
   const [height, setHeight] = useState(0);
   const reservedHeight = height + SPACING.md + (isTab ? SIZE.tabBar : 0);
@@ -18,13 +20,20 @@ export function ScreenFooter({ isTab, bottomInset, children }) {
   return (
     <View
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.footer, { marginBottom: bottomInset + SPACING.md }]}
+      style={[
+        styles.footer,
+        {
+          marginBottom: bottomInset + SPACING.md,
+          borderTopColor: hasDivider ? colors.border : 'transparent',
+        },
+      ]}
     >
-      {children}
+      <View style={styles.column}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { ...COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.sm },
+  footer: { borderTopWidth: 1, paddingTop: SPACING.md },
+  column: { ...COLUMN_STYLE, gap: SPACING.sm },
 });

@@ -21,8 +21,9 @@ export function SectionHeader({ title, value, style }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
-import { useRuntime } from '../hooks/runtime';
+import { useSelectionFeedback } from '../hooks/feedback';
 import { useControlBackground, useTheme } from '../hooks/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,14 +11,8 @@ const SEGMENT_INSET = 3;
 /** A single choice among two to four short `options`: `[{ value, label }]`. */
 export function SegmentedControl({ options, value, onChange, label, style }) {
   const { colors } = useTheme();
-  const { haptics } = useRuntime().adapters;
+  const selectValue = useSelectionFeedback(onChange);
   const backgroundColor = useControlBackground();
-
-  function selectOption(option) {
-    if (option.value === value) return;
-    haptics.notifySelection();
-    onChange(option.value);
-  }
 
   return (
     <View
@@ -33,7 +27,7 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
             key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectOption(option)}
+            onPress={() => isSelected || selectValue(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.text }]}>

@@ -25,6 +25,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/layout';
 import { RegisterSheetContext } from '../contexts/SheetHost';
 import { SurfaceContext, ThemeContext } from '../contexts/ThemeContext';
+import { useOverflow } from '../hooks/overflow';
 import { useTheme } from '../hooks/theme';
 import { IconButton } from './IconButton';
 import { InputScrollView } from './InputScrollView';
@@ -72,6 +73,9 @@ function SheetPanel({ onClose, title, footer, children }) {
   const insets = useSafeAreaInsets();
   const registerSheet = use(RegisterSheetContext);
   const { dragStyle, panHandlers } = useDragToClose(onClose);
+  const { isOverflowing, overflowProps } = useOverflow(SPACING.xs);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
+  const dividerColor = { borderTopColor: isOverflowing ? colors.border : 'transparent' };
 
   useEffect(() => registerSheet(), [registerSheet]);
   // KeyboardAvoidingView learns only of a keyboard that opens later, so an open one would cover the sheet.
@@ -99,11 +103,7 @@ function SheetPanel({ onClose, title, footer, children }) {
         <Animated.View
           aria-modal
           onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.lg },
-            dragStyle,
-          ]}
+          style={[styles.panel, { backgroundColor: colors.card }, dragStyle]}
         >
           <View {...panHandlers} style={styles.dragArea}>
             {onClose && <View style={[styles.handle, { backgroundColor: colors.border }]} />}
@@ -120,13 +120,16 @@ function SheetPanel({ onClose, title, footer, children }) {
           </View>
           <SurfaceContext value="card">
             <InputScrollView
+              {...overflowProps}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, !footer && bottomPadding]}
             >
               {children}
             </InputScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, dividerColor, bottomPadding]}>{footer}</View>
+            ) : null}
           </SurfaceContext>
         </Animated.View>
       </Animated.View>
@@ -159,12 +162,18 @@ const styles = StyleSheet.create({
   handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3 },
   header: {
     minHeight: 56,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.sm,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
 });

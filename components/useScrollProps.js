@@ -2,7 +2,7 @@ import { use, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../constants/layout';
-import { BottomInsetContext } from '../contexts/ScreenContext';
+import { BottomInsetContext, OverflowPropsContext } from '../contexts/ScreenContext';
 import { useTheme } from '../hooks/theme';
 
 /**
@@ -12,6 +12,7 @@ import { useTheme } from '../hooks/theme';
 export function useScrollProps({ onRefresh } = {}) {
   const { colors } = useTheme();
   const bottomInset = use(BottomInsetContext);
+  const overflowProps = use(OverflowPropsContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent() {
@@ -24,6 +25,7 @@ export function useScrollProps({ onRefresh } = {}) {
   }
 
   return {
+    ...overflowProps,
     contentContainerStyle: [styles.content, { paddingBottom: bottomInset + SPACING.lg }],
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'interactive',

@@ -4,6 +4,7 @@ export const RADIUS = { sheet: 28, card: 24, group: 20, button: 16, input: 14, t
 
 export const SIZE = {
   touchTarget: 44,
+  pill: 36,
   button: 52,
   input: 52,
   row: 56,

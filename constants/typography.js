@@ -23,4 +23,10 @@ export const TEXT_STYLES = {
 };
 
 /** Large styles scale less than body text, so that a single word still fits a 320-point screen. */
-export const MAX_FONT_SCALE = { figure: 1.25, title: 1.3, heading: 1.6, default: 2 };
+export const MAX_FONT_SCALE = {
+  figure: 1.25,
+  title: 1.3,
+  heading: 1.6,
+  inlineIcon: 1.6,
+  default: 2,
+};

@@ -8,3 +8,6 @@ export const BottomInsetContext = createContext(0);
 
 /** A function that keeps a focused field's view visible, and returns the function that stops it. */
 export const RegisterFieldContext = createContext(null);
+
+/** The `overflowProps` of `useOverflow`, for the scroll view above a screen's footer. */
+export const OverflowPropsContext = createContext(null);

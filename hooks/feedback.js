@@ -2,6 +2,7 @@ import { use, useCallback } from 'react';
 
 import { FeedbackContext } from '../contexts/FeedbackProvider';
 import { useErrorMessage } from './errors';
+import { useRuntime } from './runtime';
 
 /** Returns `showSnackbar(message, action?)`, where `action` is `{ label, onPress }`. */
 export function useSnackbar() {
@@ -24,4 +25,13 @@ export function useErrorSnackbar() {
  */
 export function useConfirmation() {
   return use(FeedbackContext).requestConfirmation;
+}
+
+/** Returns `onSelect` preceded by the haptic feedback of a changed selection. */
+export function useSelectionFeedback(onSelect) {
+  const { haptics } = useRuntime().adapters;
+  return (...args) => {
+    haptics.notifySelection();
+    onSelect(...args);
+  };
 }

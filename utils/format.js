@@ -89,7 +89,8 @@ export function createFormatters({ t, language, uses24HourClock, getNow }) {
   }
 
   function formatDuration(totalMinutes) {
-    return t('common:format.duration', splitMinutes(totalMinutes));
+    const { hours, minutes } = splitMinutes(totalMinutes);
+    return t('common:format.duration', { hours: formatNumber(hours), minutes });
   }
 
   function formatElapsedTime(totalMinutes) {

@@ -11,7 +11,7 @@ const TEXT_PAIRS = [
   ['screen', 'text'],
 ];
 
-const CONTROL_PAIRS = ['accent', 'controlBorder'].flatMap((token) => [
+const CONTROL_PAIRS = ['accent', 'overtime', 'controlBorder'].flatMap((token) => [
   [token, 'screen'],
   [token, 'card'],
 ]);

@@ -9,9 +9,9 @@ function createLanguageFormatters(language) {
 }
 
 test.each([
-  ['es', 'jueves, 14 de enero', '11 – 17 de enero', '6 h 05 min', '2,1 km'],
-  ['de', 'Donnerstag, 14. Januar', '11. – 17. Januar', '6 h 05 min', '2,1 km'],
-  ['tr', '14 Ocak Perşembe', '11 – 17 Ocak', '6 sa 05 dk', '2,1 km'],
+  ['es', 'jueves, 14 de enero', '11 – 17 de enero', '6 h 05 min', '2,1\u00a0km'],
+  ['de', 'Donnerstag, 14. Januar', '11. – 17. Januar', '6 h 05 min', '2,1\u00a0km'],
+  ['tr', '14 Ocak Perşembe', '11 – 17 Ocak', '6 sa 05 dk', '2,1\u00a0km'],
 ])('%s formats dates, durations and distances', (language, ...expected) => {
   const formatters = createLanguageFormatters(language);
 

@@ -69,11 +69,15 @@ test.each([
 });
 
 test.each([
-  [210.4, '210 m'],
-  [999.6, '1 km'],
-  [2140, '2.1 km'],
+  [210.4, '210\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [2140, '2.1\u00a0km'],
 ])('%d metres are %s', (metres, expected) => {
   expect(format.formatDistance(metres)).toBe(expected);
+});
+
+test('a duration groups the thousands of its hours', () => {
+  expect(format.formatDuration(1362 * 60 + 49)).toBe('1,362 h 49 min');
 });
 
 test('a countdown pads its seconds', () => {

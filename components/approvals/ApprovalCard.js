@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Banner, Button, ButtonRow, Card, CheckMark, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useDecideApprovals } from '../../hooks/approvals';
-import { useConfirmation } from '../../hooks/feedback';
+import { useConfirmation, useSelectionFeedback } from '../../hooks/feedback';
 import { useFormat } from '../../hooks/format';
 
 const ROSTER_BADGES = {
@@ -100,8 +100,9 @@ export function ApprovalCard({ approval }) {
 }
 
 export function SelectableApprovalCard({ approval, isSelected, onToggle }) {
+  const toggleSelection = useSelectionFeedback(onToggle);
   return (
-    <Card role="checkbox" aria-checked={isSelected} onPress={onToggle} style={styles.card}>
+    <Card role="checkbox" aria-checked={isSelected} onPress={toggleSelection} style={styles.card}>
       <Registration approval={approval} checkMark={<CheckMark isChecked={isSelected} />} />
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner, ErrorBanner, Icon, ListGroup, ListSkeleton, SectionHeader, Text } from '..';
 import { SPACING } from '../../constants/layout';
@@ -8,10 +8,13 @@ import { useFormat } from '../../hooks/format';
 import { DayBadges } from '../time/DayBadges';
 import { ShiftTimes } from '../time/ShiftTimes';
 
-function DayColumn({ label, summary, tone }) {
+// Above this font scale, a duration does not fit half of a phone's width.
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
+function DayColumn({ label, summary, tone, isStacked }) {
   const { formatDuration } = useFormat();
   return (
-    <View accessible style={styles.column}>
+    <View accessible style={[styles.column, !isStacked && styles.halfWidth]}>
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
@@ -27,13 +30,26 @@ function DayColumn({ label, summary, tone }) {
 function DayChangeRow({ date, before, after }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   return (
     <View style={styles.row}>
       <Text>{formatDate(date, 'full')}</Text>
-      <View style={styles.columns}>
-        <DayColumn label={t('corrections:preview.before')} summary={before} tone="secondary" />
-        <Icon name="arrow-forward" size={16} tone="secondary" style={styles.arrow} />
-        <DayColumn label={t('corrections:preview.after')} summary={after} tone="primary" />
+      <View style={isStacked ? styles.stack : styles.columns}>
+        <DayColumn
+          label={t('corrections:preview.before')}
+          summary={before}
+          tone="secondary"
+          isStacked={isStacked}
+        />
+        {!isStacked && (
+          <Icon name="arrow-forward" size={16} tone="secondary" style={styles.arrow} />
+        )}
+        <DayColumn
+          label={t('corrections:preview.after')}
+          summary={after}
+          tone="primary"
+          isStacked={isStacked}
+        />
       </View>
     </View>
   );
@@ -72,7 +88,9 @@ export function CorrectionPreview({ query }) {
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   columns: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flex: 1, gap: 2 },
+  stack: { gap: SPACING.md },
+  column: { gap: 2 },
+  halfWidth: { flex: 1 },
   arrow: { marginTop: 22 },
   outdated: { opacity: 0.5 },
 });

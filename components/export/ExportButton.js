@@ -10,7 +10,7 @@ export function ExportButton({ params }) {
   return (
     <IconButton
       icon="share-outline"
-      variant="soft"
+      tone="accent"
       label={t('export:title')}
       onPress={() => router.push({ pathname: '/export', params })}
     />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../../constants/layout';
 import { useControlBackground, useTheme } from '../../hooks/theme';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 
 /** Returns the style of the box that every input and picker shares. */
@@ -27,15 +27,15 @@ export function Field({ ref, label, hint, error, style, children }) {
       ) : null}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={[styles.error, styles.inset]}>
-          <Icon name="alert-circle" size={16} tone="error" style={styles.errorIcon} />
+        <View accessible role="alert" aria-live="polite" style={[styles.error, styles.message]}>
+          <InlineIcon name="alert-circle" size={16} tone="error" style={styles.errorIcon} />
           <Text variant="detail" tone="error">
             {error}
           </Text>
         </View>
       ) : null}
       {hint && !error ? (
-        <Text variant="detail" tone="secondary" style={styles.inset}>
+        <Text variant="detail" tone="secondary" style={styles.message}>
           {hint}
         </Text>
       ) : null}
@@ -46,6 +46,8 @@ export function Field({ ref, label, hint, error, style, children }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   inset: { paddingHorizontal: SPACING.xs },
+  // Keeps a hint or an error closer to its own control than to the next label.
+  message: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   box: {
     minHeight: SIZE.input,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
-import { useTheme } from '../../hooks/theme';
+import { useTheme, useTimeFills } from '../../hooks/theme';
 import { buildTimeline } from '../../utils/workday';
 
 const TRACK_HEIGHT = 12;
@@ -11,6 +11,7 @@ const TRACK_HEIGHT = 12;
 /** Draws a day's shifts on a time axis. Screen readers get the same from the list of records. */
 export function Timeline({ shifts }) {
   const { colors } = useTheme();
+  const fills = useTimeFills();
   const { formatTime } = useFormat();
   const { labels, segments } = buildTimeline(shifts);
   return (
@@ -21,11 +22,8 @@ export function Timeline({ shifts }) {
             key={id}
             style={[
               styles.segment,
-              {
-                left: `${start * 100}%`,
-                width: `${length * 100}%`,
-                backgroundColor: isPending ? colors.warningText : colors.accent,
-              },
+              isPending ? fills.pending : fills.regular,
+              { left: `${start * 100}%`, width: `${length * 100}%` },
             ]}
           />
         ))}

@@ -3,32 +3,45 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '..';
 
-const LINK_GROUPS = [
-  [
-    { name: 'timesheets', icon: 'document-text-outline', href: '/admin/timesheets' },
-    { name: 'audit', icon: 'receipt-outline', href: '/audit' },
-  ],
-  [
-    { name: 'invite', icon: 'share-social-outline', href: '/admin/invite' },
-    { name: 'organisation', icon: 'options-outline', href: '/admin/organisation' },
-    { name: 'account', icon: 'person-circle-outline', href: '/account' },
-  ],
+const LINKS = [
+  { name: 'invite', icon: 'person-add-outline', href: '/admin/invite' },
+  { name: 'audit', icon: 'receipt-outline', href: '/audit' },
+  { name: 'organisation', icon: 'options-outline', href: '/admin/organisation' },
+  { name: 'account', icon: 'person-circle-outline', href: '/account' },
 ];
 
-export function OverviewLinks() {
+function LinkRow({ name, icon, href, tone = 'neutral' }) {
   const { t } = useTranslation();
   const router = useRouter();
-  return LINK_GROUPS.map((links) => (
-    <ListGroup key={links[0].name}>
-      {links.map(({ name, icon, href }) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          tone="neutral"
-          title={t(`overview:link.${name}`)}
-          onPress={() => router.push(href)}
-        />
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t(`overview:link.${name}`)}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+export function TimesheetsLink() {
+  return (
+    <ListGroup>
+      <LinkRow
+        name="timesheets"
+        icon="document-text-outline"
+        tone="accent"
+        href="/admin/timesheets"
+      />
+    </ListGroup>
+  );
+}
+
+export function OverviewLinks() {
+  return (
+    <ListGroup>
+      {LINKS.map((link) => (
+        <LinkRow key={link.name} {...link} />
       ))}
     </ListGroup>
-  ));
+  );
 }

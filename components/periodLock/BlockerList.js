@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, EmptyState, ListRow, PagedList } from '..';
+import { Avatar, Banner, Button, EmptyState, ListRow, ListSkeleton, PagedList } from '..';
 import { useFormat } from '../../hooks/format';
+import { useOverview } from '../../hooks/overview';
 import { useLockBlockers } from '../../hooks/periodLock';
 
 const getBlockerKey = ({ kind, person, date, correctionId }) =>
@@ -25,10 +26,50 @@ function BlockerRow({ blocker: { kind, person, date, correctionId } }) {
   );
 }
 
+/** A rejected record is no blocker, but its time is unpaid unless it is accepted before the lock. */
+function LockOffer({ through, onLock }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDate } = useFormat();
+  const overviewQuery = useOverview();
+  const reviewCount = overviewQuery.data?.reviewCount ?? 0;
+  const lockLabel = t('timesheets:lock.action', { date: formatDate(through) });
+
+  if (overviewQuery.isLoading) return <ListSkeleton rowCount={2} />;
+  if (reviewCount === 0) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title={t('timesheets:lock.ready.title')}
+        message={t('timesheets:lock.ready.message')}
+        actionLabel={lockLabel}
+        onAction={onLock}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="flag-outline"
+      tone="warning"
+      title={t('timesheets:lock.undecided.title', { count: reviewCount })}
+      message={t('timesheets:lock.undecided.message')}
+      details={
+        <>
+          <Button
+            title={t('timesheets:lock.undecided.action')}
+            onPress={() => router.dismissTo('/admin/flagged?section=records')}
+          />
+          <Button variant="secondary" title={lockLabel} onPress={() => onLock()} />
+        </>
+      }
+    />
+  );
+}
+
 /** Lists what prevents a lock through the date `through`, or else offers the lock. */
 export function BlockerList({ through, header, onLock }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const query = useLockBlockers(through);
   const isBlocked = query.data?.pages[0].items.length > 0;
   return (
@@ -48,16 +89,7 @@ export function BlockerList({ through, header, onLock }) {
           )}
         </>
       }
-      empty={
-        <EmptyState
-          icon="checkmark-done"
-          tone="success"
-          title={t('timesheets:lock.ready.title')}
-          message={t('timesheets:lock.ready.message')}
-          actionLabel={t('timesheets:lock.action', { date: formatDate(through) })}
-          onAction={onLock}
-        />
-      }
+      empty={<LockOffer through={through} onLock={onLock} />}
     />
   );
 }

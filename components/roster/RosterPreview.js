@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge, Banner, Card, FeatureRow, ListRow, Text, VirtualList } from '..';
 import { SPACING } from '../../constants/layout';
@@ -14,6 +14,9 @@ const OUTCOME_TONES = {
   unchanged: 'neutral',
 };
 const OUTCOMES = Object.keys(OUTCOME_TONES);
+
+// Above this font scale, the four counts form two rows of two.
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 const PreviewRow = memo(function PreviewRow({ row }) {
   const { t } = useTranslation();
@@ -46,9 +49,13 @@ const PreviewRow = memo(function PreviewRow({ row }) {
 function OutcomeCount({ outcome, count }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const tone = count > 0 ? OUTCOME_TONES[outcome] : 'secondary';
   return (
-    <View accessible style={styles.count}>
+    <View
+      accessible
+      style={[styles.count, { minWidth: fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0 }]}
+    >
       <Text variant="heading" tone={tone} isTabular>
         {formatNumber(count)}
       </Text>

@@ -19,20 +19,21 @@ export function PermissionsScreen({ onContinue }) {
         icon="scan-outline"
         title={t('scan:permissions.title')}
         message={t('scan:permissions.message')}
-      >
-        <Card style={styles.details}>
-          <FeatureRow
-            icon="camera-outline"
-            title={t('scan:permissions.camera.title')}
-            description={t('scan:permissions.camera.description')}
-          />
-          <FeatureRow
-            icon="location-outline"
-            title={t('scan:permissions.location.title')}
-            description={t('scan:permissions.location.description')}
-          />
-        </Card>
-      </EmptyState>
+        details={
+          <Card style={styles.permissions}>
+            <FeatureRow
+              icon="camera-outline"
+              title={t('scan:permissions.camera.title')}
+              description={t('scan:permissions.camera.description')}
+            />
+            <FeatureRow
+              icon="location-outline"
+              title={t('scan:permissions.location.title')}
+              description={t('scan:permissions.location.description')}
+            />
+          </Card>
+        }
+      />
     </Screen>
   );
 }
@@ -48,15 +49,17 @@ export function BlockedScreen({ failure, flow, onClose }) {
   useAnnouncement(title);
   return (
     <Screen title={t('scan:title')} footer={<ActionButtons actions={actions} />}>
-      <EmptyState icon={icon} tone="warning" title={title} message={message}>
-        {instructions && (
-          <Banner icon="settings-outline" message={instructions} style={styles.details} />
-        )}
-      </EmptyState>
+      <EmptyState
+        icon={icon}
+        tone="warning"
+        title={title}
+        message={message}
+        details={instructions && <Banner icon="settings-outline" message={instructions} />}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { width: '100%', maxWidth: 420, marginTop: SPACING.lg, rowGap: SPACING.lg },
+  permissions: { gap: SPACING.lg },
 });

@@ -49,6 +49,7 @@ export function DayRecords({ day, userId, openRequest, isLocked = false, hasTota
         <RecordRow
           key={record.id}
           record={record}
+          isOwn={!userId}
           shift={findShift([day], record.id)}
           onPress={() => router.push(`/records/${record.id}`)}
         />

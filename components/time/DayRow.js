@@ -9,11 +9,13 @@ import { ShiftTimes } from './ShiftTimes';
 export function DayRow({ day, onPress, dateStyle = 'weekdayDay' }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormat();
+  const { openEntry, workedMinutes } = day.summary;
+  const isInProgress = openEntry && workedMinutes === 0;
   return (
     <ListRow
       title={formatDate(day.date, dateStyle)}
-      value={formatDuration(day.summary.workedMinutes)}
-      isValueStrong
+      value={isInProgress ? t('history:day.inProgress') : formatDuration(workedMinutes)}
+      isValueStrong={workedMinutes > 0}
       badge={day.isLocked && <Badge icon="lock-closed-outline" label={t('hours:locked')} />}
       hasChevron={false}
       onPress={onPress}

@@ -5,7 +5,7 @@ import { Text } from '..';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
 import { useToday } from '../../hooks/runtime';
-import { useTheme } from '../../hooks/theme';
+import { useTheme, useTimeFills } from '../../hooks/theme';
 import { listDates } from '../../utils/period';
 
 const PLOT_HEIGHT = 120;
@@ -21,33 +21,31 @@ const getTotalMinutes = ({ summary }) => summary.workedMinutes + summary.pending
 
 function Bar({ day, scaleMinutes, radius }) {
   const { colors } = useTheme();
+  const fills = useTimeFills();
   if (!day || getTotalMinutes(day) === 0) {
     return <View style={[styles.emptyBar, { backgroundColor: colors.border }]} />;
   }
   const { summary, overtimeMinutes } = day;
   const segments = [
-    {
-      name: 'pending',
-      minutes: summary.pendingMinutes,
-      style: [
-        styles.pendingSegment,
-        { backgroundColor: colors.warningSoft, borderColor: colors.warningText },
-      ],
-    },
-    { name: 'overtime', minutes: overtimeMinutes, style: { backgroundColor: colors.accentText } },
-    {
-      name: 'regular',
-      minutes: summary.workedMinutes - overtimeMinutes,
-      style: { backgroundColor: colors.accent },
-    },
-  ];
+    { name: 'pending', minutes: summary.pendingMinutes },
+    { name: 'overtime', minutes: overtimeMinutes },
+    { name: 'regular', minutes: summary.workedMinutes - overtimeMinutes },
+  ].filter(({ minutes }) => minutes > 0);
 
-  return segments
-    .filter(({ minutes }) => minutes > 0)
-    .map(({ name, minutes, style }) => {
-      const height = Math.max(MIN_SEGMENT_HEIGHT, (minutes / scaleMinutes) * PLOT_HEIGHT);
-      return <View key={name} style={[style, { height, borderRadius: radius }]} />;
-    });
+  return segments.map(({ name, minutes }, index) => (
+    <View
+      key={name}
+      style={[
+        fills[name],
+        { height: Math.max(MIN_SEGMENT_HEIGHT, (minutes / scaleMinutes) * PLOT_HEIGHT) },
+        index === 0 && { borderTopLeftRadius: radius, borderTopRightRadius: radius },
+        index === segments.length - 1 && {
+          borderBottomLeftRadius: radius,
+          borderBottomRightRadius: radius,
+        },
+      ]}
+    />
+  ));
 }
 
 /** One bar for each date of `range`. `days` are the API's TimesheetDay. */
@@ -97,10 +95,9 @@ export function HoursChart({ days, range }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row' },
+  chart: { flexDirection: 'row', marginTop: SPACING.xs },
   column: { flex: 1, minWidth: 0, gap: SPACING.sm },
-  plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end', gap: 2 },
-  pendingSegment: { borderWidth: 1, borderStyle: 'dashed' },
+  plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end', gap: 1 },
   emptyBar: { height: 4, borderRadius: 2 },
   label: { width: LABEL_WIDTH, alignSelf: 'center' },
 });

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Card, DurationFigure, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
-import { useTheme } from '../../hooks/theme';
+import { useTimeFills } from '../../hooks/theme';
 
-const BAR_HEIGHT = 8;
+const BAR_HEIGHT = 10;
 
 /** The API's TimeTotals: worked time, and how regular, overtime and pending time compare. */
 export function TotalsCard({ totals, caption }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const { colors } = useTheme();
+  const fills = useTimeFills();
   const parts = [
-    { name: 'regular', minutes: totals.regularMinutes, color: colors.accent },
-    { name: 'overtime', minutes: totals.overtimeMinutes, color: colors.text },
-    { name: 'pending', minutes: totals.pendingMinutes, color: colors.warningText },
+    { name: 'regular', minutes: totals.regularMinutes },
+    { name: 'overtime', minutes: totals.overtimeMinutes },
+    { name: 'pending', minutes: totals.pendingMinutes },
   ];
   const nonZeroParts = parts.filter(({ minutes }) => minutes > 0);
 
@@ -30,16 +30,13 @@ export function TotalsCard({ totals, caption }) {
       </View>
       {nonZeroParts.length > 0 && (
         <View aria-hidden style={styles.bar}>
-          {nonZeroParts.map(({ name, minutes, color }) => (
-            <View
-              key={name}
-              style={[styles.segment, { flexGrow: minutes, backgroundColor: color }]}
-            />
+          {nonZeroParts.map(({ name, minutes }) => (
+            <View key={name} style={[styles.segment, fills[name], { flexGrow: minutes }]} />
           ))}
         </View>
       )}
       <View style={styles.legend}>
-        {parts.map(({ name, minutes, color }) => (
+        {parts.map(({ name, minutes }) => (
           <View
             key={name}
             accessible
@@ -49,11 +46,16 @@ export function TotalsCard({ totals, caption }) {
             })}
             style={styles.legendRow}
           >
-            <View style={[styles.segment, { backgroundColor: color }]} />
-            <Text variant="paragraph" tone="secondary" style={styles.legendName}>
+            <View style={[styles.segment, fills[name]]} />
+            <Text variant="paragraph" tone="secondary">
               {t(`timesheets:totals.part.${name}`)}
             </Text>
-            <Text variant="strong" tone={minutes > 0 ? 'primary' : 'secondary'} isTabular>
+            <Text
+              style={styles.legendValue}
+              variant="strong"
+              tone={minutes > 0 ? 'primary' : 'secondary'}
+              isTabular
+            >
               {formatDuration(minutes)}
             </Text>
           </View>
@@ -64,7 +66,7 @@ export function TotalsCard({ totals, caption }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 3 },
+  bar: { flexDirection: 'row', gap: 2 },
   segment: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
   legend: { gap: 6 },
   legendRow: {
@@ -73,5 +75,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  legendName: { flexGrow: 1 },
+  legendValue: { marginLeft: 'auto' },
 });

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { FONT_FAMILY } from '../../constants/typography';
 import { useTheme } from '../../hooks/theme';
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 60;
 
 // Native tabs have nothing to press in Jest, and draw over the content in a browser.
 function TabBar({ tabs }) {
@@ -20,7 +20,10 @@ function TabBar({ tabs }) {
     tabBarActiveTintColor: colors.accentText,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarLabelPosition: 'below-icon',
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.tabLabel,
+    tabBarIconStyle: styles.tabIcon,
+    tabBarBadgeStyle: [styles.tabBadge, { backgroundColor: colors.errorText, color: colors.card }],
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       backgroundColor: colors.card,
@@ -39,7 +42,11 @@ function TabBar({ tabs }) {
             tabBarAccessibilityLabel: title,
             tabBarBadge: badgeCount || undefined,
             tabBarIcon: ({ color, focused }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+              <View
+                style={[styles.tabIndicator, focused && { backgroundColor: colors.accentSoft }]}
+              >
+                <Icon name={focused ? icon : `${icon}-outline`} size={22} color={color} />
+              </View>
             ),
           }}
         />
@@ -76,6 +83,15 @@ export function addComponents(phone) {
 
 const styles = StyleSheet.create({
   tabLabel: { fontFamily: FONT_FAMILY.medium, fontSize: 11, lineHeight: 14 },
+  tabIcon: { width: 52, height: 30, marginBottom: 2 },
+  tabIndicator: {
+    width: 52,
+    height: 30,
+    borderRadius: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tabBadge: { top: -2, end: 0, fontFamily: FONT_FAMILY.semibold, fontSize: 11 },
   pickerField: { borderRadius: 14, fontSize: 22, padding: 16, textAlign: 'center' },
   scanner: { backgroundColor: '#2A2F38' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -12,6 +13,7 @@ import {
 } from '../../components';
 import { HoursField } from '../../components/organisation/HoursField';
 import { OrganisationCodeGroup } from '../../components/organisation/OrganisationCodeGroup';
+import { SPACING } from '../../constants/layout';
 import { useSnackbar } from '../../hooks/feedback';
 import { useApiForm, useUnsavedChangesGuard } from '../../hooks/form';
 import { useFormat } from '../../hooks/format';
@@ -47,12 +49,14 @@ function WorkingTimeCard({ form }) {
   const { formatWeekday } = useFormat();
   return (
     <Card>
-      <Text variant="subheading" role="heading">
-        {t('organisation:settings.workingTime')}
-      </Text>
-      <Text variant="detail" tone="secondary">
-        {t('organisation:settings.workingTimeHint')}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant="subheading" role="heading">
+          {t('organisation:settings.workingTime')}
+        </Text>
+        <Text variant="detail" tone="secondary">
+          {t('organisation:settings.workingTimeHint')}
+        </Text>
+      </View>
       <SelectField
         form={form}
         name="weekStart"
@@ -144,3 +148,5 @@ export function OrganisationScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: 2, padding: SPACING.xs, paddingTop: 0 } });

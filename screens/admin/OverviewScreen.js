@@ -14,13 +14,13 @@ import {
 } from '../../components';
 import { AttentionGroup } from '../../components/overview/AttentionGroup';
 import { AtWorkCard } from '../../components/overview/AtWorkCard';
-import { OverviewLinks } from '../../components/overview/OverviewLinks';
+import { OverviewLinks, TimesheetsLink } from '../../components/overview/OverviewLinks';
 import { SiteRow } from '../../components/overview/SiteRow';
 import { SetupSteps } from '../../components/sites/SetupSteps';
 import { useOverview } from '../../hooks/overview';
 import { useSession } from '../../hooks/runtime';
 
-// Keeps the groups below the sites within reach, and bounds the rows that are rendered at once.
+// Keeps the links below the sites within reach, and bounds the rows that are rendered at once.
 const INITIAL_SITE_COUNT = 5;
 const SITE_COUNT_INCREMENT = 20;
 
@@ -79,8 +79,9 @@ function OverviewContent({ overview }) {
     <>
       {hasSites ? <AtWorkCard overview={overview} /> : <WelcomeCard />}
       <SetupSteps overview={overview} />
-      {hasSites && <SiteGroup sites={overview.sites} />}
+      <TimesheetsLink />
       <AttentionGroup overview={overview} />
+      {hasSites && <SiteGroup sites={overview.sites} />}
     </>
   );
 }
@@ -94,6 +95,7 @@ export function OverviewScreen() {
         {(overview) => <OverviewContent overview={overview} />}
       </QueryView>
       {!query.data && query.error && <PresenceLink />}
+      {!query.data && !query.isLoading && <TimesheetsLink />}
       <OverviewLinks />
     </Screen>
   );

@@ -45,7 +45,7 @@ function PersonDetails({ person, devices }) {
           onPress={() => router.push(`/admin/timesheet/${person.id}`)}
         />
         <ListRow
-          icon="reader-outline"
+          icon="receipt-outline"
           title={t('people:person.auditLog')}
           onPress={() => router.push({ pathname: '/audit', params: { userId: person.id } })}
         />

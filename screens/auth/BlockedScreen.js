@@ -26,8 +26,8 @@ export function BlockedScreen() {
         tone="error"
         title={t(`auth:blocked.${reason}.title`)}
         message={t(`auth:blocked.${reason}.message`, { organisation: me?.orgName })}
+        details={<AccountRow />}
       />
-      <AccountRow />
     </Screen>
   );
 }

@@ -27,15 +27,19 @@ export function PendingScreen() {
         tone="warning"
         title={t('auth:pending.title')}
         message={t('auth:pending.message', { organisation: me?.orgName })}
+        details={
+          <>
+            <AccountRow />
+            {statuses?.notifications === 'undetermined' && (
+              <Banner
+                icon="notifications-outline"
+                title={t('auth:pending.notify')}
+                onPress={() => changePermission('notifications')}
+              />
+            )}
+          </>
+        }
       />
-      {statuses?.notifications === 'undetermined' && (
-        <Banner
-          icon="notifications-outline"
-          title={t('auth:pending.notify')}
-          onPress={() => changePermission('notifications')}
-        />
-      )}
-      <AccountRow />
     </Screen>
   );
 }

@@ -31,15 +31,19 @@ export function PhoneReplacedScreen() {
         tone="warning"
         title={t('auth:phoneReplaced.title')}
         message={t('auth:phoneReplaced.message')}
+        details={
+          <>
+            <AccountRow />
+            {unsentCount > 0 && (
+              <Banner
+                tone="warning"
+                icon="cloud-upload-outline"
+                message={t('auth:phoneReplaced.unsent', { count: unsentCount })}
+              />
+            )}
+          </>
+        }
       />
-      {unsentCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="cloud-upload-outline"
-          message={t('auth:phoneReplaced.unsent', { count: unsentCount })}
-        />
-      )}
-      <AccountRow />
       {isSheetOpen && (
         <PasswordSheet
           title={t('auth:phoneReplaced.reclaim')}

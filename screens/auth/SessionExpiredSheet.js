@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow } from '../../components';
+import { Button } from '../../components';
 import { useConfirmation, useErrorSnackbar } from '../../hooks/feedback';
 import { useRuntime, useSession } from '../../hooks/runtime';
 import { PasswordSheet } from './PasswordSheet';
@@ -32,10 +33,14 @@ export function SessionExpiredSheet() {
       message={t('auth:expired.message')}
       onClose={dismissSheet}
     >
-      <ButtonRow>
+      <View style={styles.links}>
         <Button title={t('auth:forgotPassword')} variant="text" onPress={signOutToResetPassword} />
         <Button title={t('auth:expired.later')} variant="text" onPress={dismissSheet} />
-      </ButtonRow>
+      </View>
     </PasswordSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+});

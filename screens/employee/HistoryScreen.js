@@ -87,6 +87,7 @@ export function HistoryScreen() {
       action={
         <IconButton
           icon="file-tray-outline"
+          variant="soft"
           label={t('corrections:myRequests')}
           onPress={() => router.push('/corrections')}
         />

@@ -16,7 +16,14 @@ export function CorrectionsScreen() {
     <Screen
       title={t('corrections:myRequests')}
       isScrollable={false}
-      action={<IconButton icon="add" label={t('corrections:newRequest')} onPress={openForm} />}
+      action={
+        <IconButton
+          icon="add"
+          tone="accent"
+          label={t('corrections:newRequest')}
+          onPress={openForm}
+        />
+      }
     >
       <PagedList
         query={query}

@@ -73,7 +73,7 @@ export function DeletionScreen() {
       </Card>
       <ListGroup>
         <ActionRow
-          icon="download-outline"
+          icon="share-outline"
           title={t('settings:deletion.export')}
           hasChevron
           onPress={() => router.push({ pathname: '/export', params: { userId: me.id } })}

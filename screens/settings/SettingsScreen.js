@@ -36,17 +36,17 @@ export function SettingsScreen() {
 
       <ListGroup title={t('settings:section.time')}>
         <ListRow
-          icon="create-outline"
+          icon="file-tray-outline"
           title={t('settings:link.corrections')}
           onPress={() => router.push('/corrections')}
         />
         <ListRow
-          icon="reader-outline"
+          icon="receipt-outline"
           title={t('settings:link.audit')}
           onPress={() => openOwnPage('/audit')}
         />
         <ListRow
-          icon="download-outline"
+          icon="share-outline"
           title={t('settings:link.export')}
           onPress={() => openOwnPage('/export')}
         />

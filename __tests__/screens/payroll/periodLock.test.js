@@ -26,6 +26,16 @@ test('offers no lock while an exit is missing', async () => {
   expect(screen.queryByText('Lock through 31 Dec 2026')).not.toBeOnTheScreen();
 });
 
+test('leads to Flagged while a rejected record awaits a decision', async () => {
+  await workplace.employee.scan(workplace.site, '2026-12-07T08:00:00Z', { isStale: true });
+  const app = await renderPeriodLock();
+
+  await expectText('1 record awaits a decision');
+  expect(screen.queryByText('Ready to lock')).not.toBeOnTheScreen();
+  await pressButton('Open Flagged');
+  expect(app.getPathname()).toBe('/admin/flagged');
+});
+
 test('leads from pending time to its day', async () => {
   const { employee, site } = workplace;
   await employee.workShift(site, '2026-12-07T06:00:00Z', '2026-12-07T21:00:00Z');

@@ -4,6 +4,12 @@ const UNAUTHENTICATED = { error: { code: 'unauthenticated', message: 'expired by
 
 const home = (name, as, options) => ({ name, as, path: '/home', ...options });
 
+async function scanOffline(context) {
+  await context.phone.connectivity.setOnline(false);
+  await scanCode(context);
+  await context.page.getByRole('button', { name: 'Done' }).click();
+}
+
 function changeRecords(fields) {
   return ({ api }) =>
     api.replace('GET /records', ({ items }) => ({
@@ -28,11 +34,11 @@ export default [
       siteName: 'Regional Distribution Centre Berlin-Brandenburg, Loading Dock 14',
     }),
   }),
-  home('home-waiting', 'employee', {
+  home('home-waiting', 'employee', { run: scanOffline }),
+  home('record-queued', 'employee', {
     async run(context) {
-      await context.phone.connectivity.setOnline(false);
-      await scanCode(context);
-      await context.page.getByRole('button', { name: 'Done' }).click();
+      await scanOffline(context);
+      await context.page.getByRole('button', { name: /Saved offline/ }).click();
     },
   }),
   home('home-session-expired', 'employee', {

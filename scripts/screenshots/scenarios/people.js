@@ -26,6 +26,7 @@ export default [
   person,
   createPersonScenario('person-long-name', 'longName'),
   createPersonScenario('person-disabled', 'disabled'),
+  createPersonScenario('person-delete-disabled', 'disabled', 'Delete account'),
   createPersonScenario('person-deletion-request', 'deletion'),
   createPersonScenario('person-delete', 'deletion', 'Delete'),
   createPersonScenario('person-edit', 'employee', 'Edit name and number'),

@@ -12,6 +12,12 @@ export default [
   { ...unblocked, name: 'period-lock-ready' },
   {
     ...unblocked,
+    name: 'period-lock-undecided',
+    before: ({ api }) =>
+      api.replace('GET /overview', (overview) => ({ ...overview, reviewCount: 3 })),
+  },
+  {
+    ...unblocked,
     name: 'period-lock-confirm',
     run: ({ page }) => pressButton(page, 'Lock through 31 Dec 2026'),
   },
