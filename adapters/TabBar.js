@@ -24,12 +24,12 @@ export function TabBar({ tabs }) {
       labelVisibilityMode="labeled"
       tintColor={colors.accentText}
     >
-      {tabs.map(({ name, title, sf, md, badgeCount }) => (
+      {tabs.map(({ name, title, sf, md, badge }) => (
         // On iOS the screens pad themselves by the safe area, which includes the bar.
         <Trigger key={name} name={name} disableAutomaticContentInsets={!isAndroid}>
           <Trigger.Label>{title}</Trigger.Label>
           <Trigger.Icon sf={sf} md={md} />
-          {badgeCount > 0 && <Trigger.Badge>{String(badgeCount)}</Trigger.Badge>}
+          {badge && <Trigger.Badge>{badge}</Trigger.Badge>}
         </Trigger>
       ))}
     </NativeTabs>

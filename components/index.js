@@ -21,7 +21,7 @@ export { SubmitButton } from './form/SubmitButton';
 export { TextField } from './form/TextField';
 export { CodeField, EmailField, NumberField, PasswordField } from './form/typedFields';
 export { useField } from './form/useField';
-export { Icon } from './Icon';
+export { Icon, InlineIcon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListGroup } from './ListGroup';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Figure, Icon, Text } from '..';
+import { Card, Figure, InlineIcon, Text } from '..';
 import { SPACING } from '../../constants/layout';
 import { useFormat } from '../../hooks/format';
 import { LiveBadge } from './LiveBadge';
@@ -14,7 +14,7 @@ export function AtWorkCard({ overview: { atWorkCount, activeCount } }) {
   const unit = t('overview:atWork.total', { total: formatNumber(activeCount) });
   return (
     <Card onPress={() => router.push('/admin/presence')} style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.figureRow]}>
         <Figure
           parts={[{ value: formatNumber(atWorkCount), unit }]}
           accessibilityLabel={t('overview:atWork.label', { atWorkCount, activeCount })}
@@ -30,7 +30,7 @@ export function AtWorkCard({ overview: { atWorkCount, activeCount } }) {
           <Text variant="label" tone="accent">
             {t('overview:atWork.showList')}
           </Text>
-          <Icon name="chevron-forward" size={14} tone="accent" />
+          <InlineIcon name="chevron-forward" size={14} tone="accent" />
         </View>
       </View>
     </Card>
@@ -46,6 +46,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  // A badge that does not fit goes above the figure, not between it and its caption.
+  figureRow: { flexWrap: 'wrap-reverse' },
   figure: { flexShrink: 1 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -54,7 +54,7 @@ function OutcomeCount({ outcome, count }) {
   return (
     <View
       accessible
-      style={[styles.count, { minWidth: fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0 }]}
+      style={[styles.count, fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.halfWidth]}
     >
       <Text variant="heading" tone={tone} isTabular>
         {formatNumber(count)}
@@ -108,4 +108,5 @@ export function RosterPreview({ fileName, result }) {
 const styles = StyleSheet.create({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   count: { flexGrow: 1 },
+  halfWidth: { flexBasis: '40%' },
 });

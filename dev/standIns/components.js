@@ -33,14 +33,14 @@ function TabBar({ tabs }) {
 
   return (
     <Tabs screenOptions={screenOptions}>
-      {tabs.map(({ name, title, icon, badgeCount }) => (
+      {tabs.map(({ name, title, icon, badge }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
             title,
             tabBarAccessibilityLabel: title,
-            tabBarBadge: badgeCount || undefined,
+            tabBarBadge: badge,
             tabBarIcon: ({ color, focused }) => (
               <View
                 style={[styles.tabIndicator, focused && { backgroundColor: colors.accentSoft }]}

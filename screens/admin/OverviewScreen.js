@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,6 @@ import {
   ActionRow,
   Card,
   ListGroup,
-  ListRow,
   ListSkeleton,
   QueryView,
   Screen,
@@ -14,7 +12,11 @@ import {
 } from '../../components';
 import { AttentionGroup } from '../../components/overview/AttentionGroup';
 import { AtWorkCard } from '../../components/overview/AtWorkCard';
-import { OverviewLinks, TimesheetsLink } from '../../components/overview/OverviewLinks';
+import {
+  FallbackLinks,
+  OverviewLinks,
+  TimesheetsLink,
+} from '../../components/overview/OverviewLinks';
 import { SiteRow } from '../../components/overview/SiteRow';
 import { SetupSteps } from '../../components/sites/SetupSteps';
 import { useOverview } from '../../hooks/overview';
@@ -58,21 +60,6 @@ function WelcomeCard() {
   );
 }
 
-/** Keeps the roll call within reach when the overview cannot be loaded. */
-function PresenceLink() {
-  const { t } = useTranslation();
-  const router = useRouter();
-  return (
-    <ListGroup>
-      <ListRow
-        icon="people-outline"
-        title={t('overview:presence.title')}
-        onPress={() => router.push('/admin/presence')}
-      />
-    </ListGroup>
-  );
-}
-
 function OverviewContent({ overview }) {
   const hasSites = overview.sites.length > 0;
   return (
@@ -94,8 +81,7 @@ export function OverviewScreen() {
       <QueryView query={query} skeleton={<ListSkeleton cardCount={1} rowCount={4} />}>
         {(overview) => <OverviewContent overview={overview} />}
       </QueryView>
-      {!query.data && query.error && <PresenceLink />}
-      {!query.data && !query.isLoading && <TimesheetsLink />}
+      {!query.data && query.error && <FallbackLinks />}
       <OverviewLinks />
     </Screen>
   );

@@ -51,7 +51,7 @@ export function WelcomeScreen() {
             {t('common:appName')}
           </Text>
         </View>
-        <Text variant="lead" tone="secondary">
+        <Text variant="lead" tone="secondary" maxFontSizeMultiplier={1.5}>
           {t('auth:welcome.tagline')}
         </Text>
       </View>

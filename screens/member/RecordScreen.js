@@ -77,7 +77,8 @@ function RecordDetail({ record, isOnServer }) {
       <RecordHeading record={record} isOwn={isOwn} />
       {noticeName && (
         <Banner
-          tone={isOnServer ? 'accent' : 'warning'}
+          tone={noticeName === 'refused' ? 'warning' : 'accent'}
+          icon={noticeName === 'queued' ? 'cloud-upload-outline' : undefined}
           message={t(`history:record.notice.${noticeName}`)}
         />
       )}

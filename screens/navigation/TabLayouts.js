@@ -6,6 +6,14 @@ import { useOverview } from '../../hooks/overview';
 import { usePresenceSnapshotRefresh } from '../../hooks/presence';
 import { useRuntime } from '../../hooks/runtime';
 
+// A longer number covers the tab's icon.
+const MAX_BADGE_COUNT = 99;
+
+function formatBadge(count) {
+  if (!count) return undefined;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
 function WorkspaceTabs({ workspace, tabs, badgeCounts = {} }) {
   const { t } = useTranslation();
   const { TabBar } = useRuntime().adapters;
@@ -15,7 +23,7 @@ function WorkspaceTabs({ workspace, tabs, badgeCounts = {} }) {
         tabs={tabs.map((tab) => ({
           ...tab,
           title: t(`common:tab.${tab.name}`),
-          badgeCount: badgeCounts[tab.name],
+          badge: formatBadge(badgeCounts[tab.name]),
         }))}
       />
     </WorkspaceContext>
