@@ -123,3 +123,26 @@ test('offers no change to a locked day', async () => {
   await expectText('Locked through 10 Jan 2027');
   expect(screen.queryByText('Add missing records')).not.toBeOnTheScreen();
 });
+
+test('shows a day with only an open shift as in progress', async () => {
+  await workplace.employee.scan(workplace.site, '2027-01-13T07:00:00Z');
+  await workplace.renderAsAdmin(`/admin/timesheet/${workplace.employee.id}`);
+
+  await expectText('In progress');
+});
+
+test('shows no upload status on the records of another person', async () => {
+  await workplace.workDay('2027-01-04');
+  await workplace.renderAsAdmin(`/admin/timesheet/${workplace.employee.id}/2027-01-04`);
+
+  await expectText('Entry');
+  expect(screen.queryByText('Sent')).not.toBeOnTheScreen();
+});
+
+test('gives haptic feedback when the period changes', async () => {
+  const { phone } = await workplace.renderAsAdmin('/admin/timesheets');
+  await pressButton('Previous month');
+
+  await expectText('December 2026');
+  expect(phone.haptics.vibrations).toEqual(['selection']);
+});
