@@ -98,5 +98,8 @@ module.exports = defineConfig([
     files: ['*.config.js', '**/*.mjs', '{dev,scripts,__tests__}/**/*.js'],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
   },
-  { files: ['__tests__/**/*.{js,mjs}'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['__tests__/**/*.{js,mjs}', 'scripts/bench/app/*.js'],
+    languageOptions: { globals: globals.jest },
+  },
 ]);
