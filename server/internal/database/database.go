@@ -93,6 +93,8 @@ func parseURL(url string) (*pgx.ConnConfig, error) {
 		connectionConfig.ConnectTimeout = defaultConnectTimeout
 	}
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
+	// Compiling a plan that looks expensive takes hundreds of milliseconds, longer than any statement here gains from it.
+	connectionConfig.RuntimeParams["jit"] = "off"
 	return connectionConfig, nil
 }
 

@@ -12,7 +12,7 @@ type recordHandlers struct {
 }
 
 func newRecordHandlers(deps Dependencies) recordHandlers {
-	return recordHandlers{records: record.NewService(deps.DB, deps.Clock, deps.Events)}
+	return recordHandlers{records: record.NewService(deps.DB, deps.Clock, deps.Events, deps.Config.Database.PoolSize)}
 }
 
 func (h recordHandlers) UploadRecord(ctx context.Context, request UploadRecordRequestObject) (UploadRecordResponseObject, error) {

@@ -2,6 +2,7 @@
 package record
 
 import (
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"shiftmark/server/api"
@@ -15,11 +16,13 @@ type Service struct {
 	db     *gorm.DB
 	clock  clock.Clock
 	events *event.Hub
+	// uploads admits scans in order of arrival. The pool would give each free connection to a random waiter.
+	uploads *semaphore.Weighted
 }
 
-// NewService returns a Service.
-func NewService(db *gorm.DB, timeSource clock.Clock, events *event.Hub) *Service {
-	return &Service{db: db, clock: timeSource, events: events}
+// NewService returns a Service. poolSize is the connection limit of db.
+func NewService(db *gorm.DB, timeSource clock.Clock, events *event.Hub, poolSize int) *Service {
+	return &Service{db: db, clock: timeSource, events: events, uploads: semaphore.NewWeighted(int64(poolSize))}
 }
 
 // detailedRecord is a record with the names and the lock state that the API shows with it.

@@ -35,6 +35,10 @@ func (s *Service) Upload(ctx context.Context, sessionID string, upload api.Recor
 		return api.Record{}, err
 	}
 	upload.ScannedAt = upload.ScannedAt.Truncate(time.Millisecond)
+	if err := s.uploads.Acquire(ctx, 1); err != nil {
+		return api.Record{}, err
+	}
+	defer s.uploads.Release(1)
 	db := s.db.WithContext(ctx)
 
 	facts, err := loadFacts(db, sessionID, upload)
