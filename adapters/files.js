@@ -1,11 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+// Where expo-document-picker copies a picked file.
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 export const files = {
   /** Rejects when the server answers with a status outside 2xx. */
-  download: ({ url, headers, fileName, onProgress, signal }) =>
-    File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+  async download({ url, headers, fileName, onProgress, signal }) {
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    return File.downloadFileAsync(url, new File(directory, fileName), {
       headers,
       signal,
       // Replaces an earlier download of the same name.
@@ -16,7 +22,16 @@ export const files = {
           receivedBytes: bytesWritten,
           totalBytes: totalBytes > 0 ? totalBytes : null,
         }),
-    }),
+    });
+  },
+
+  /** Deletes the app's copies of downloaded and picked files. */
+  async deleteCopies() {
+    for (const name of [DOWNLOAD_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
 
   share: (file, { mimeType }) => shareAsync(file.uri, { mimeType }),
 

@@ -95,6 +95,9 @@ export function createRuntime(adapters, { getText = (key) => key } = {}) {
     sites: sites.store,
   };
 
+  // Exports and rosters hold other people's data. A failure to delete them must not prevent signing out.
+  const deleteFileCopies = () => adapters.files.deleteCopies().catch(() => {});
+
   async function onUserChange(me) {
     queue.close();
     queryClient.getQueryCache().clear();
@@ -102,7 +105,7 @@ export function createRuntime(adapters, { getText = (key) => key } = {}) {
     await Promise.all(
       me
         ? [queue.open(me.id), history.open(me.id), sites.open(me.orgId), presence.open(me.id)]
-        : [history.clear(), sites.clear(), presence.clear()],
+        : [history.clear(), sites.clear(), presence.clear(), deleteFileCopies()],
     );
   }
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { files } from '../../adapters/files';
@@ -8,11 +8,32 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: class {
-    static downloadFileAsync = jest.fn(async (_url, destination) => destination);
+  Directory: class {
+    static existingUris = new Set();
 
     constructor(...parts) {
       this.uri = parts.join('/');
+    }
+
+    get exists() {
+      return this.constructor.existingUris.has(this.uri);
+    }
+
+    create({ idempotent }) {
+      if (this.exists && !idempotent) throw new Error(`${this.uri} exists`);
+      this.constructor.existingUris.add(this.uri);
+    }
+
+    delete() {
+      if (!this.constructor.existingUris.delete(this.uri))
+        throw new Error(`${this.uri} is missing`);
+    }
+  },
+  File: class {
+    static downloadFileAsync = jest.fn(async (_url, destination) => destination);
+
+    constructor(directory, name) {
+      this.uri = `${directory.uri}/${name}`;
     }
   },
 }));
@@ -46,7 +67,24 @@ test.each([
 test('shares a downloaded file from the cache directory', async () => {
   await files.share(await files.download(DOWNLOAD), { mimeType: 'text/csv' });
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/hours.csv', { mimeType: 'text/csv' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/downloads/hours.csv', {
+    mimeType: 'text/csv',
+  });
+});
+
+test('deletes downloaded and picked files', async () => {
+  await files.download(DOWNLOAD);
+  Directory.existingUris.add('file:///cache/DocumentPicker');
+
+  await files.deleteCopies();
+
+  expect([...Directory.existingUris]).toEqual([]);
+});
+
+test('deletes nothing when no file was downloaded or picked', async () => {
+  Directory.existingUris.clear();
+
+  await expect(files.deleteCopies()).resolves.toBeUndefined();
 });
 
 test('resolves to null when the picker is cancelled', async () => {

@@ -14,6 +14,7 @@ export function createFiles(httpAdapter) {
       downloads.push(file);
       return file;
     },
+    deleteCopies: async () => void downloads.splice(0),
     share: async (file, { mimeType }) => void sharedFiles.push({ ...file, mimeType }),
     async pickDocument() {
       if (!pickedDocument) return null;

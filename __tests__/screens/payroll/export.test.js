@@ -31,6 +31,15 @@ test('shares a workbook of the period that Timesheets shows', async () => {
   expect(Buffer.from(file.bytes).toString('latin1', 0, 2)).toBe('PK');
 });
 
+test('deletes the exported file at sign-out', async () => {
+  const app = await renderExport();
+  await exportFile(app);
+
+  await act(() => app.runtime.session.signOut());
+
+  expect(app.phone.files.downloads).toEqual([]);
+});
+
 test('exports the totals of everyone', async () => {
   const text = await exportCsvText(await renderExport());
 
