@@ -14,7 +14,7 @@ import (
 	"shiftmark/server/internal/password"
 )
 
-func TestPoolLendsOneHasherForEveryTwoCores(t *testing.T) {
+func TestPoolLeavesOneCoreFreeOfHashing(t *testing.T) {
 	pool := password.NewPool(bcrypt.MinCost)
 	lentCount := 0
 	var borrowUntilTimeout func() error
@@ -29,7 +29,7 @@ func TestPoolLendsOneHasherForEveryTwoCores(t *testing.T) {
 
 	require.ErrorIs(t, borrowUntilTimeout(), context.DeadlineExceeded)
 
-	assert.Equal(t, max(1, runtime.GOMAXPROCS(0)/2), lentCount)
+	assert.Equal(t, max(1, runtime.GOMAXPROCS(0)-1), lentCount)
 }
 
 func TestValidateCountsCharactersForTheMinimumAndBytesForTheMaximum(t *testing.T) {
