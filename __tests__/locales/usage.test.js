@@ -1,31 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { RESOURCES } from '../../locales/i18n';
+import { readSourceFiles } from '../support/sourceFiles';
 import { API_SCHEMAS, listKeys } from './catalogue';
 
-const SOURCE_DIRECTORIES = [
-  'adapters',
-  'app',
-  'components',
-  'constants',
-  'contexts',
-  'hooks',
-  'screens',
-  'services',
-  'stores',
-  'utils',
-];
 const KEY_LITERAL = new RegExp(
   `(['\`])((?:${Object.keys(RESOURCES.en).join('|')}):\\S.*?)\\1`,
   'g',
 );
 
-const source = SOURCE_DIRECTORIES.flatMap((directory) =>
-  readdirSync(directory, { recursive: true })
-    .filter((file) => file.endsWith('.js'))
-    .map((file) => readFileSync(path.join(directory, file), 'utf8')),
-).join('\n');
+const source = readSourceFiles()
+  .map(({ text }) => text)
+  .join('\n');
 
 /** Converts a key literal to a pattern that captures one path segment for each `${…}`. */
 function createKeyPattern(literal) {

@@ -1,25 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { Socket } from 'node:net';
 
+import { readSourceFiles } from '../support/sourceFiles';
 import { setUpStubPhone } from '../support/stubPhone';
 
-const SOURCE_DIRECTORIES = [
-  'adapters',
-  'app',
-  'components',
-  'constants',
-  'contexts',
-  'hooks',
-  'screens',
-  'services',
-  'stores',
-  'utils',
-];
-
 function findSourceFiles(pattern) {
-  return SOURCE_DIRECTORIES.flatMap((directory) =>
-    readdirSync(directory, { recursive: true }).map((name) => `${directory}/${name}`),
-  ).filter((path) => path.endsWith('.js') && pattern.test(readFileSync(path, 'utf8')));
+  return readSourceFiles()
+    .filter(({ text }) => pattern.test(text))
+    .map(({ path }) => path);
 }
 
 describe("the app's source", () => {
